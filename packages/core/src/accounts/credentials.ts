@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import { timeZoneSchema, typedLine } from '../wire/fields.ts';
+
+const EMAIL_MESSAGE = 'Give an email address like name@example.com.';
+
+export const emailSchema = z
+  .string(EMAIL_MESSAGE)
+  .trim()
+  .toLowerCase()
+  .normalize('NFC')
+  .max(254, EMAIL_MESSAGE)
+  .regex(/^[^\s@\p{C}]+@[^\s@.\p{C}]+(\.[^\s@.\p{C}]+)+$/u, EMAIL_MESSAGE);
+
+const PASSWORD_TOO_LONG = 'A password can have at most 200 characters.';
+
+export const newPasswordSchema = z
+  .string('Choose a password.')
+  .min(8, 'Choose a password of 8 characters or more.')
+  .max(200, PASSWORD_TOO_LONG);
+
+const givenPasswordSchema = z.string('Enter your password.').min(1, 'Enter your password.').max(200, PASSWORD_TOO_LONG);
+
+export const signUpSchema = z.object({
+  email: emailSchema,
+  password: newPasswordSchema,
+  timezone: timeZoneSchema.optional(),
+});
+export type SignUp = z.infer<typeof signUpSchema>;
+
+export const signInSchema = signUpSchema.extend({ password: givenPasswordSchema });
+export type SignIn = z.infer<typeof signInSchema>;
+
+export const tokenPairSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
+export type TokenPair = z.infer<typeof tokenPairSchema>;
+
+/** The body of both refresh and sign-out. */
+export const refreshTokenSchema = z.object({ refreshToken: z.string().min(1).max(200) });
+
+export const passwordChangeSchema = z.object({ currentPassword: givenPasswordSchema, newPassword: newPasswordSchema });
+export type PasswordChange = z.infer<typeof passwordChangeSchema>;
+
+export const accountDeletionSchema = z.object({ password: givenPasswordSchema });
+
+export const deviceSchema = z.object({
+  token: typedLine('The device token', 500),
+  platform: z.enum(['ios', 'android', 'web']).optional(),
+});
+export type Device = z.infer<typeof deviceSchema>;
+
+/** What the app may know of a server before anyone signs in. */
+export const serverInfoSchema = z.object({
+  /** Where "Forgot password?" sends people; null when the operator has given no address. */
+  contactEmail: z.string().nullable(),
+  /** `test`: local receipts count and no money is charged. `unavailable`: every receipt is refused. */
+  purchases: z.enum(['test', 'unavailable']),
+});
+export type ServerInfo = z.infer<typeof serverInfoSchema>;

@@ -1,0 +1,2 @@
+export * from './clip-limits.ts';
+export * from './schemas.ts';
