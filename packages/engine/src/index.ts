@@ -1,0 +1,4 @@
+export { toSdrFilter } from './video/colour.ts';
+export { FfmpegRefusal, runFfmpeg, safeInputArgs, type RunLimits } from './video/ffmpeg.ts';
+export { probeVideo, type VideoInfo } from './video/probe-video.ts';
+export { UnreadableVideoError } from './video/unreadable-video.ts';
