@@ -1,0 +1,105 @@
+CREATE TABLE "devices" (
+	"session_id" uuid PRIMARY KEY NOT NULL,
+	"token" text NOT NULL,
+	"platform" text,
+	"registered_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "devices_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"previous_token_hash" text,
+	"rotated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sessions_tokenHash_unique" UNIQUE("token_hash"),
+	CONSTRAINT "sessions_previousTokenHash_unique" UNIQUE("previous_token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"password_hash" text NOT NULL,
+	"display_name" text DEFAULT '' NOT NULL,
+	"hand" text DEFAULT 'right' NOT NULL,
+	"level" text DEFAULT 'adult' NOT NULL,
+	"birth_year" integer,
+	"height_cm" integer,
+	"timezone" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "analyses" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"team_id" uuid,
+	"status" text NOT NULL,
+	"status_history" jsonb NOT NULL,
+	"credit_source" text,
+	"duration_sec" double precision NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"uploaded_bytes" integer DEFAULT 0 NOT NULL,
+	"video_key" text,
+	"video_bytes" integer,
+	"thumb_key" text,
+	"overall_score" integer,
+	"seen_scores" jsonb,
+	"error_code" text,
+	"error_message" text,
+	"attempt" integer DEFAULT 0 NOT NULL,
+	"heartbeat_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"queued_at" timestamp (3) with time zone,
+	"completed_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "analysis_days" (
+	"user_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"done" integer DEFAULT 0 NOT NULL,
+	"failed" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "analysis_days_user_id_date_pk" PRIMARY KEY("user_id","date")
+);
+--> statement-breakpoint
+CREATE TABLE "shot_results" (
+	"analysis_id" uuid PRIMARY KEY NOT NULL,
+	"shot" json NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "upload_parts" (
+	"analysis_id" uuid NOT NULL,
+	"start" integer NOT NULL,
+	"key" text NOT NULL,
+	CONSTRAINT "upload_parts_analysis_id_start_pk" PRIMARY KEY("analysis_id","start")
+);
+--> statement-breakpoint
+CREATE TABLE "loose_files" (
+	"key" text PRIMARY KEY NOT NULL,
+	"remove_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "secrets" (
+	"name" text PRIMARY KEY NOT NULL,
+	"value" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "throttles" (
+	"key" text PRIMARY KEY NOT NULL,
+	"attempts" integer NOT NULL,
+	"resets_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "analyses" ADD CONSTRAINT "analyses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "analysis_days" ADD CONSTRAINT "analysis_days_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shot_results" ADD CONSTRAINT "shot_results_analysis_id_analyses_id_fk" FOREIGN KEY ("analysis_id") REFERENCES "public"."analyses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "upload_parts" ADD CONSTRAINT "upload_parts_analysis_id_analyses_id_fk" FOREIGN KEY ("analysis_id") REFERENCES "public"."analyses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_rotated_at_index" ON "sessions" USING btree ("rotated_at");--> statement-breakpoint
+CREATE INDEX "analyses_user_id_created_at_id_index" ON "analyses" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "analyses_done_index" ON "analyses" USING btree ("user_id","completed_at") WHERE status = 'done';--> statement-breakpoint
+CREATE INDEX "analyses_unfinished_index" ON "analyses" USING btree ("status","created_at") WHERE status in ('uploading', 'queued', 'processing');--> statement-breakpoint
+CREATE INDEX "loose_files_remove_at_index" ON "loose_files" USING btree ("remove_at");--> statement-breakpoint
+CREATE INDEX "throttles_resets_at_index" ON "throttles" USING btree ("resets_at");
