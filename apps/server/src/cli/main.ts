@@ -1,0 +1,19 @@
+import { Command } from 'commander';
+import { OperatorError } from '../platform/operator-error.ts';
+
+/** Only the command that was asked for is loaded: `analyze` has no use for the server's libraries. */
+const COMMANDS: Record<string, () => Promise<Command>> = {
+  analyze: async () => (await import('./analyze.ts')).analyzeCommand,
+  'reset-password': async () => (await import('./reset-password.ts')).resetPasswordCommand,
+};
+
+const program = new Command('shot-analysis').description('Basketball shot analysis: server, worker and tools');
+const asked = Object.entries(COMMANDS).filter(([name]) => name === process.argv[2]);
+for (const [, load] of asked.length > 0 ? asked : Object.entries(COMMANDS)) program.addCommand(await load());
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (!(error instanceof OperatorError)) throw error;
+  program.error(error.message);
+}

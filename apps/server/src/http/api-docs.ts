@@ -1,0 +1,22 @@
+import swagger from '@fastify/swagger';
+import swaggerUi from '@fastify/swagger-ui';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import type { Api } from './route-types.ts';
+
+/** OpenAPI at /docs/json and its browser at /docs, made from the schemas that check each request. */
+export async function addApiDocs(api: Api): Promise<void> {
+  await api.register(swagger, {
+    openapi: {
+      info: { title: 'Shot Analysis API', version: '1' },
+      components: { securitySchemes: { accessToken: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } } },
+      security: [{ accessToken: [] }],
+    },
+    transform(route) {
+      const described = jsonSchemaTransform(route);
+      const tags = [route.url.split('/')[1] ?? ''];
+      const security = route.route.config?.isPublic ? { security: [] } : {};
+      return { ...described, schema: { tags, ...described.schema, ...security } };
+    },
+  });
+  await api.register(swaggerUi, { routePrefix: '/docs', staticCSP: false });
+}

@@ -1,0 +1,67 @@
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import Fastify, { type FastifyBaseLogger } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { accountRoutes } from '../accounts/routes.ts';
+import { MINUTE } from '../platform/clock.ts';
+import type { Services } from '../platform/services.ts';
+import { addApiDocs } from './api-docs.ts';
+import { addErrorReplies } from './error-replies.ts';
+import { requireSignIn } from './require-sign-in.ts';
+import type { Api, Routes } from './route-types.ts';
+import { statusRoutes } from './status-routes.ts';
+import { addWebApp } from './web-app.ts';
+
+const SUBJECTS: Routes[] = [
+  statusRoutes,
+  accountRoutes,
+  // end of subjects
+];
+
+export async function buildApi(services: Services, webRoot: string): Promise<Api> {
+  const api: Api = Fastify({
+    loggerInstance: services.log as FastifyBaseLogger,
+    trustProxy: services.config.trustedProxies ?? false,
+    bodyLimit: 64 * 1024,
+    requestTimeout: 15 * MINUTE,
+    // A stalled upload gives up its connection.
+    connectionTimeout: 2 * MINUTE,
+  }).withTypeProvider();
+  api.setValidatorCompiler(validatorCompiler);
+  api.setSerializerCompiler(serializerCompiler);
+  addErrorReplies(api);
+  acceptEmptyJsonBodies(api);
+
+  await api.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        mediaSrc: ["'self'", 'data:', 'blob:'],
+        connectSrc: ["'self'", 'data:', 'blob:'],
+        // Local mode serves plain HTTP on the home network; TLS and its headers are the proxy's.
+        upgradeInsecureRequests: null,
+      },
+    },
+    strictTransportSecurity: false,
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+  });
+  // Any origin is safe because nothing rides on cookies.
+  await api.register(cors, { methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
+  await addApiDocs(api);
+  await addWebApp(api, webRoot);
+
+  await api.register(async (subjects: Api) => {
+    requireSignIn(subjects, services);
+    subjects.addHook('onSend', async (_, reply) => void reply.header('Cache-Control', 'no-store'));
+    for (const addRoutes of SUBJECTS) await subjects.register(async (scope: Api) => addRoutes(scope, services));
+  });
+  return api;
+}
+
+/** Many clients name JSON on every call, also on one that has nothing to send. */
+function acceptEmptyJsonBodies(api: Api): void {
+  const parseJson = api.getDefaultJsonParser('error', 'error');
+  api.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {
+    void parseJson(request, body || '{}', done);
+  });
+}

@@ -1,0 +1,38 @@
+import type { FastifyError } from 'fastify';
+import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
+import { sqlStateOf } from '../platform/database.ts';
+import { ApiError, invalidField, notFound } from './api-error.ts';
+import type { Api } from './route-types.ts';
+
+const DISK_FULL_CODES = ['ENOSPC', 'EDQUOT', '53100'];
+
+export function addErrorReplies(api: Api): void {
+  api.setNotFoundHandler(() => {
+    throw notFound('address');
+  });
+  api.setErrorHandler((error: FastifyError, request, reply) => {
+    const refusal = toApiError(error);
+    if (refusal.status >= 500) request.log.error({ err: error }, 'request failed');
+    return reply
+      .status(refusal.status)
+      .type('application/json')
+      .send(JSON.stringify({ ...refusal.details, code: refusal.code, message: refusal.message }));
+  });
+}
+
+function toApiError(error: FastifyError): ApiError {
+  if (error instanceof ApiError) return error;
+  if (hasZodFastifySchemaValidationErrors(error)) {
+    if (error.validationContext === 'params') return notFound('address');
+    const { instancePath = '', message = 'Invalid input' } = error.validation[0] ?? {};
+    const field = instancePath.slice(1).replaceAll('/', '.');
+    // Our own messages are sentences that name their field; zod's stock ones are neither.
+    return invalidField(field, message.endsWith('.') ? message : `Check ${field || 'the request'}. ${message}.`);
+  }
+  if (error.statusCode && error.statusCode < 500)
+    return new ApiError(error.statusCode, 'invalid_request', error.message);
+  if (DISK_FULL_CODES.includes(sqlStateOf(error) ?? error.code)) {
+    return new ApiError(507, 'storage_full', 'The server has run out of space. Try again later.');
+  }
+  return new ApiError(500, 'server_error', 'Something went wrong on our side. Try again in a moment.');
+}

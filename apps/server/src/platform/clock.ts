@@ -1,0 +1,15 @@
+/** The server's clock decides every period and deadline. Tests hand in one that they can move. */
+export interface Clock {
+  now(): Date;
+}
+
+export const systemClock: Clock = { now: () => new Date() };
+
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+export function shifted(instant: Date, milliseconds: number): Date {
+  return new Date(instant.getTime() + milliseconds);
+}

@@ -1,0 +1,57 @@
+import { join, resolve } from 'node:path';
+import envPaths from 'env-paths';
+import { z } from 'zod';
+import { OperatorError } from './operator-error.ts';
+
+function defaultDataDir(): string {
+  // PostgreSQL runs as another user under root, and that user cannot enter root's home.
+  return process.getuid?.() === 0 ? join('/var/lib', 'shot-analysis') : envPaths('shot-analysis', { suffix: '' }).data;
+}
+
+function wholeNumber(min: number, max: number) {
+  const message = `must be a whole number from ${min} to ${max}`;
+  return z.coerce.number(message).int(message).min(min, message).max(max, message);
+}
+
+const switchedOn = z.stringbool('must be true or false').default(false);
+
+const settingsSchema = z.object({
+  HOST: z.string().default('127.0.0.1'),
+  PORT: wholeNumber(0, 65535).default(3000),
+  DATA_DIR: z.string().default(defaultDataDir),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host/database')
+    .optional(),
+  WORKERS: wholeNumber(0, 64).default(1),
+  TEST_PURCHASES: switchedOn,
+  CONTACT_EMAIL: z.email('must be an email address').optional(),
+  TRUSTED_PROXIES: z.string().optional(),
+  LOG_LEVEL: z
+    .enum(['debug', 'info', 'warn', 'error', 'silent'], 'must be debug, info, warn, error or silent')
+    .default('info'),
+});
+
+export type Config = ReturnType<typeof readConfig>;
+
+/** Reads the settings from the environment, where an empty value counts as not set. */
+export function readConfig(environment: Record<string, string | undefined>) {
+  const given = Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]);
+  const parsed = settingsSchema.safeParse(Object.fromEntries(given));
+  if (!parsed.success) {
+    throw new OperatorError(parsed.error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}.`).join('\n'));
+  }
+  const settings = parsed.data;
+  return {
+    host: settings.HOST,
+    port: settings.PORT,
+    dataDir: resolve(settings.DATA_DIR),
+    databaseUrl: settings.DATABASE_URL,
+    workers: settings.WORKERS,
+    /** Whether the local `Billing`'s receipts count. */
+    testPurchases: settings.TEST_PURCHASES,
+    contactEmail: settings.CONTACT_EMAIL ?? null,
+    trustedProxies: settings.TRUSTED_PROXIES,
+    logLevel: settings.LOG_LEVEL,
+  };
+}

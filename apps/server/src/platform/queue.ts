@@ -1,0 +1,28 @@
+import { sql } from 'drizzle-orm';
+import { Logger } from 'graphile-worker';
+import type { Queryable } from './database.ts';
+import type { Log } from './log.ts';
+
+export interface JobPayloads {
+  analyze_shot: { analysisId: string };
+}
+
+/** Adds a job in the caller's transaction. A waiting job with the same `key` keeps its place and is not doubled. */
+export async function enqueue<Name extends keyof JobPayloads>(
+  db: Queryable,
+  name: Name,
+  payload: JobPayloads[Name],
+  key: string,
+): Promise<void> {
+  await db.execute(
+    sql`select graphile_worker.add_job(${name}, ${JSON.stringify(payload)}::json,
+      max_attempts := 1, job_key := ${key}, job_key_mode := 'preserve_run_at')`,
+  );
+}
+
+export function queueLogger(log: Log): Logger {
+  return new Logger(() => (level, message) => {
+    if (level === 'error' || level === 'warning') log.warn(message);
+    else log.debug(message);
+  });
+}

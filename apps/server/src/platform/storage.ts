@@ -1,0 +1,16 @@
+import type { Readable } from 'node:stream';
+
+/** Both ends count. */
+export interface ByteRange {
+  start: number;
+  end: number;
+}
+
+/** Where videos and thumbnails live. A key is written once and never changed. */
+export interface Storage {
+  /** Resolves once the copy would survive a power cut. */
+  put(key: string, localPath: string): Promise<void>;
+  read(key: string, range?: ByteRange): Promise<Readable>;
+  /** A key that is not there is fine. */
+  remove(key: string): Promise<void>;
+}
