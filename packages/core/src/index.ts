@@ -2,4 +2,5 @@ export * from './accounts/index.ts';
 export * from './analyses/index.ts';
 export * from './calendar.ts';
 export * from './shot/index.ts';
+export * from './teams/index.ts';
 export * from './wire/index.ts';
