@@ -74,6 +74,18 @@ CREATE TABLE "upload_parts" (
 	CONSTRAINT "upload_parts_analysis_id_start_pk" PRIMARY KEY("analysis_id","start")
 );
 --> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"team_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"user_id" uuid,
+	"client_id" text NOT NULL,
+	"text" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "messages_teamId_seq_unique" UNIQUE("team_id","seq"),
+	CONSTRAINT "messages_userId_teamId_clientId_unique" UNIQUE("user_id","team_id","client_id")
+);
+--> statement-breakpoint
 CREATE TABLE "loose_files" (
 	"key" text PRIMARY KEY NOT NULL,
 	"remove_at" timestamp (3) with time zone NOT NULL
@@ -90,16 +102,78 @@ CREATE TABLE "throttles" (
 	"resets_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "assignments" (
+	"team_id" uuid NOT NULL,
+	"client_id" text NOT NULL,
+	"request_hash" text NOT NULL,
+	CONSTRAINT "assignments_team_id_client_id_pk" PRIMARY KEY("team_id","client_id")
+);
+--> statement-breakpoint
+CREATE TABLE "events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"team_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"kind" text NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"location" text,
+	"canceled" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "event_ends_after_start" CHECK ("events"."ends_at" > "events"."starts_at")
+);
+--> statement-breakpoint
+CREATE TABLE "memberships" (
+	"team_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"role" text NOT NULL,
+	"grant_balance" integer DEFAULT 0 NOT NULL,
+	"joined_after_seq" integer DEFAULT 0 NOT NULL,
+	"joined_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "memberships_team_id_user_id_pk" PRIMARY KEY("team_id","user_id"),
+	CONSTRAINT "grant_not_negative" CHECK ("memberships"."grant_balance" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "rsvps" (
+	"event_id" uuid NOT NULL,
+	"team_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"answer" text NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "rsvps_event_id_user_id_pk" PRIMARY KEY("event_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "teams" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"join_code" text NOT NULL,
+	"analysis_balance" integer DEFAULT 0 NOT NULL,
+	"last_message_seq" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "teams_joinCode_unique" UNIQUE("join_code"),
+	CONSTRAINT "team_balance_not_negative" CHECK ("teams"."analysis_balance" >= 0)
+);
+--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "analyses" ADD CONSTRAINT "analyses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "analysis_days" ADD CONSTRAINT "analysis_days_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shot_results" ADD CONSTRAINT "shot_results_analysis_id_analyses_id_fk" FOREIGN KEY ("analysis_id") REFERENCES "public"."analyses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "upload_parts" ADD CONSTRAINT "upload_parts_analysis_id_analyses_id_fk" FOREIGN KEY ("analysis_id") REFERENCES "public"."analyses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assignments" ADD CONSTRAINT "assignments_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rsvps" ADD CONSTRAINT "rsvps_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rsvps" ADD CONSTRAINT "rsvps_membership_fk" FOREIGN KEY ("team_id","user_id") REFERENCES "public"."memberships"("team_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_rotated_at_index" ON "sessions" USING btree ("rotated_at");--> statement-breakpoint
 CREATE INDEX "analyses_user_id_created_at_id_index" ON "analyses" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "analyses_done_index" ON "analyses" USING btree ("user_id","completed_at") WHERE status = 'done';--> statement-breakpoint
 CREATE INDEX "analyses_unfinished_index" ON "analyses" USING btree ("status","created_at") WHERE status in ('uploading', 'queued', 'processing');--> statement-breakpoint
 CREATE INDEX "loose_files_remove_at_index" ON "loose_files" USING btree ("remove_at");--> statement-breakpoint
-CREATE INDEX "throttles_resets_at_index" ON "throttles" USING btree ("resets_at");
+CREATE INDEX "throttles_resets_at_index" ON "throttles" USING btree ("resets_at");--> statement-breakpoint
+CREATE INDEX "events_team_id_starts_at_id_index" ON "events" USING btree ("team_id","starts_at","id");--> statement-breakpoint
+CREATE INDEX "events_team_id_ends_at_index" ON "events" USING btree ("team_id","ends_at");--> statement-breakpoint
+CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "rsvps_team_id_user_id_index" ON "rsvps" USING btree ("team_id","user_id");
