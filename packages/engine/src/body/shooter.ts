@@ -1,0 +1,87 @@
+import type { Hand, View } from '@shot-analysis/core';
+import type { Point, Point3, ShotObservation } from '../observation.ts';
+import { findDirection, findYaw, viewAt } from './camera-view.ts';
+import { between, mix, ramp, toRadians } from './geometry.ts';
+import { mapParts, otherSide, type Part } from './parts.ts';
+import { findShootingHand } from './shooting-hand.ts';
+import type { Signal } from './signal.ts';
+import { buildSkeleton, type Skeleton, type Track } from './skeleton.ts';
+
+/** Beyond this, undoing the foreshortening would only enlarge noise. */
+const LARGEST_UNDONE_YAW = 50;
+
+/** A joint in the shooter's own terms: statures, with y up. */
+export interface Joint {
+  /** As it would look from the true side, with x towards the basket. */
+  at(t: number): Point;
+  /** As it looks in the picture, with x towards the shooting side. It is that sideways only from front or rear. */
+  across(t: number): Point;
+  world(t: number): Point3;
+  visibility: Signal;
+  inPicture: Signal;
+}
+
+export type Limbs = Record<Part, Joint>;
+
+/** The player as a coach talks about them, whichever hand they use and whichever way they face. */
+export interface Shooter {
+  skeleton: Skeleton;
+  hand: Hand;
+  direction: 1 | -1;
+  /** Degrees off the true side: +90 is in front of the shooter, -90 behind. */
+  yaw: number;
+  view: View;
+  shooting: Limbs;
+  guide: Limbs;
+  /** Midway between the two sides. */
+  middle: Limbs;
+  nose: Joint;
+  /** Puts any pixel of the still scene in the terms of `Joint.at`. */
+  place(pixel: Point): Point;
+}
+
+function midway(a: Joint, b: Joint): Joint {
+  return {
+    at: (t) => between(a.at(t), b.at(t)),
+    across: (t) => between(a.across(t), b.across(t)),
+    world: (t) => ({ ...between(a.world(t), b.world(t)), z: mix(a.world(t).z, b.world(t).z, 0.5) }),
+    visibility: (t) => Math.max(a.visibility(t), b.visibility(t)),
+    inPicture: (t) => mix(a.inPicture(t), b.inPicture(t), 0.5),
+  };
+}
+
+export function describeShooter(observation: ShotObservation, statedHand?: Hand): Shooter {
+  const skeleton = buildSkeleton(observation);
+  const direction = findDirection(skeleton, observation.ball.launch);
+  const hand = findShootingHand(skeleton, direction, statedHand);
+  const yaw = findYaw(skeleton);
+
+  // A small yaw is as likely to be the player's own turn as the camera's, so it is left alone.
+  const undone = Math.min(Math.abs(yaw), LARGEST_UNDONE_YAW) * ramp(Math.abs(yaw), 15, 40);
+  const forward = direction / Math.cos(toRadians(undone));
+  const outward = (hand === 'left') === yaw > 0 ? 1 : -1;
+  const scaled = ({ x, y }: Point, xScale: number) => ({
+    x: (x * xScale) / skeleton.stature,
+    y: -y / skeleton.stature,
+  });
+  const joint = ({ pixel, ...rest }: Track): Joint => ({
+    ...rest,
+    at: (t) => scaled(pixel(t), forward),
+    across: (t) => scaled(pixel(t), outward),
+  });
+  const shooting = mapParts((part) => joint(skeleton[hand][part]));
+  const guide = mapParts((part) => joint(skeleton[otherSide(hand)][part]));
+
+  return {
+    skeleton,
+    hand,
+    direction,
+    yaw,
+    view: viewAt(yaw),
+    shooting,
+    guide,
+    middle: mapParts((part) => midway(shooting[part], guide[part])),
+    nose: joint(skeleton.nose),
+    place: (pixel) => scaled(pixel, forward),
+  };
+}

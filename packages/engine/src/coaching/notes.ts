@@ -1,0 +1,28 @@
+import { type Bands, type DrillSteps, statusColour } from '@shot-analysis/core';
+import { bandOf, type Rule } from '../criteria/rule.ts';
+import type { Finding } from '../scoring/findings.ts';
+import { bandInWords } from './amounts.ts';
+
+const TOO = { green: 'a little too', amber: 'too', red: 'much too' };
+
+const capitalise = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** What the player did, with the value and the aim, and what to do about it. */
+export function noteFor(rule: Rule, { measure, reading, fault, score, confidence }: Finding, bands: Bands): string {
+  const isYouth = bands === 'youth';
+  const aim = (isYouth && measure.youthAim) || measure.aim || bandInWords(bandOf(measure, bands), measure.unit);
+  const verdict = fault ? fault.verdict(TOO[statusColour(score)]) : measure.praise;
+  const isEstimate = confidence === 'estimated';
+  const opening = `${isEstimate ? `It looks like ${verdict}` : capitalise(verdict)}: ${measure.saw(reading.value)}.`;
+  const advice = fault
+    ? `Aim for ${aim}. ${(isYouth && fault.youthCure) || fault.cure}`
+    : `The aim is ${aim}. ${rule.benefit}`;
+  return `${opening} ${advice}${isEstimate ? ' This one is an estimate.' : ''}`;
+}
+
+export function notSeenNote(rule: Rule, cure = rule.filming): string {
+  return `We could not see this in your clip, so this number is only the average of your other scores. ${cure}`;
+}
+
+export const drillInWords = ({ name, setUp, reps, cue }: DrillSteps): string =>
+  `${name}. ${setUp} Do ${reps}. Think: “${cue}”`;

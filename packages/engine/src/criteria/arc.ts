@@ -1,0 +1,74 @@
+import { elevation, mix, ramp } from '../body/geometry.ts';
+import { meanOver, type Span } from '../body/signal.ts';
+import { degrees } from '../coaching/amounts.ts';
+import type { Shot } from '../phases/shot.ts';
+import { ESTIMATE, fromSide, sightOf } from '../scoring/sight.ts';
+import type { Reading, Rule } from './rule.ts';
+
+const FINISH: Span = [0, 0.1];
+/** The ball leaves about this much flatter than the arm points. */
+const ARM_ABOVE_LAUNCH = 10;
+
+function readLaunch(shot: Shot): Reading {
+  const { launch, shooting, place } = shot;
+  if (launch) {
+    const angle = elevation({ x: 0, y: 0 }, place(launch.velocity));
+    const fit = mix(ESTIMATE, 1, ramp(launch.angleErrorDeg, 6, 3));
+    return { value: angle, at: 0, sight: Math.min(fromSide(shot), fit) };
+  }
+  return {
+    value: meanOver((t) => elevation(shooting.shoulder.at(t), shooting.wrist.at(t)), FINISH) - ARM_ABOVE_LAUNCH,
+    at: 0,
+    sight: Math.min(ESTIMATE, fromSide(shot), sightOf([shooting.wrist], FINISH)),
+  };
+}
+
+export const arc: Rule = {
+  weight: 1.3,
+  benefit: 'A ball that drops from above has more room to go in.',
+  filming: 'Film from the side, with room above and in front of you for the ball’s flight.',
+  upkeep: {
+    name: 'Swish count',
+    setUp: 'Shoot from a spot you like and count only the shots that touch nothing but net.',
+    reps: '20 shots',
+    cue: 'Drop it in',
+  },
+  measures: [
+    {
+      label: 'Launch angle',
+      unit: 'degrees',
+      read: readLaunch,
+      saw: (value) => `the ball left your hand at ${degrees(value)}`,
+      praise: 'your shot had a good arc',
+      low: {
+        good: 48,
+        fault: 40,
+        youth: { good: 52, fault: 44 },
+        name: 'flat_arc',
+        verdict: (too) => `your shot was ${too} flat`,
+        cure: 'Send it up more, so that it drops into the rim from above.',
+        youthCure: 'Move closer and shoot a rainbow that drops in from above.',
+        drill: {
+          name: 'Over the broom',
+          setUp: 'A partner holds a broom up, two steps in front of you. Shoot over it and count only swishes.',
+          reps: '3 sets of 8',
+          cue: 'Shoot a rainbow',
+        },
+      },
+      high: {
+        good: 58,
+        fault: 67,
+        youth: { good: 64, fault: 72 },
+        name: 'high_arc',
+        verdict: (too) => `your shot went up ${too} steeply`,
+        cure: 'Send it more towards the rim. Very high shots are hard to judge for distance.',
+        drill: {
+          name: 'Backboard ceiling',
+          setUp: 'Have a partner watch from the side. Keep the top of each shot level with the top of the backboard.',
+          reps: '3 sets of 8',
+          cue: 'Up and out',
+        },
+      },
+    },
+  ],
+};

@@ -1,0 +1,93 @@
+import { lean } from '../body/geometry.ts';
+import { meanOver, type Span } from '../body/signal.ts';
+import { degrees, offset } from '../coaching/amounts.ts';
+import type { Shot } from '../phases/shot.ts';
+import { fromFront, fromSide, sightOf } from '../scoring/sight.ts';
+import type { Rule } from './rule.ts';
+
+const intoTheSet = ({ phases }: Shot): Span => [phases.set - 0.05, phases.set + 0.02];
+
+const WAITERS_TRAY = {
+  name: 'Waiter’s tray',
+  setUp: 'Stand close to the basket. Balance the ball on one hand like a tray, elbow under it, and shoot.',
+  reps: '3 sets of 10',
+  cue: 'Elbow under the ball',
+};
+
+export const elbowPosition: Rule = {
+  weight: 1.3,
+  benefit: 'An elbow under the ball lifts it straight at the rim.',
+  filming: 'Film from your shooting-hand side, so that your body does not hide your arm.',
+  upkeep: WAITERS_TRAY,
+  measures: [
+    {
+      label: 'Forearm tilt at the set point',
+      unit: 'degrees',
+      read(shot) {
+        const { elbow, wrist } = shot.shooting;
+        return {
+          value: meanOver((t) => lean(elbow.at(t), wrist.at(t)), intoTheSet(shot)),
+          at: shot.phases.set,
+          sight: Math.min(fromSide(shot), sightOf([elbow, wrist], intoTheSet(shot))),
+        };
+      },
+      saw: (value) => `your forearm tilted ${degrees(value)} ${value < 0 ? 'back' : 'forward'} as you began to push`,
+      aim: 'an upright forearm, between 25° back and 20° forward',
+      youthAim: 'an upright forearm, between 25° back and 35° forward',
+      praise: 'your elbow was under the ball',
+      low: {
+        good: -25,
+        fault: -45,
+        name: 'ball_slung_back',
+        verdict: (too) => `the ball was ${too} far behind your elbow`,
+        cure: 'Keep your wrist above your elbow, so that you lift the ball instead of throwing it.',
+        drill: {
+          name: 'Seated form shots',
+          setUp: 'Sit on a chair close to the basket and shoot with your forearm pointing at the ceiling.',
+          reps: '3 sets of 10',
+          cue: 'Lift, don’t throw',
+        },
+      },
+      high: {
+        good: 20,
+        fault: 40,
+        youth: { good: 35, fault: 55 },
+        name: 'elbow_trailing',
+        verdict: (too) => `your elbow was ${too} far behind the ball`,
+        cure: 'Bring your elbow forward and under the ball before you push.',
+        youthCure: 'Move closer, and carry the ball like a waiter’s tray before you push.',
+        drill: WAITERS_TRAY,
+      },
+    },
+    {
+      label: 'Elbow outside the shoulder',
+      unit: 'stature',
+      read(shot) {
+        const { elbow, shoulder } = shot.shooting;
+        return {
+          value: meanOver((t) => elbow.across(t).x - shoulder.across(t).x, intoTheSet(shot)),
+          at: shot.phases.set,
+          sight: Math.min(fromFront(shot), sightOf([elbow, shoulder], intoTheSet(shot))),
+        };
+      },
+      saw: (value) => `it was ${offset(value, 'outside', 'inside', 'in line with')} your shoulder`,
+      aim: 'an elbow in line with your shoulder',
+      praise: 'your elbow stayed in',
+      high: {
+        good: 0.06,
+        fault: 0.12,
+        youth: { good: 0.08, fault: 0.14 },
+        name: 'elbow_flare',
+        verdict: (too) => `your elbow flared ${too} far out`,
+        cure: 'Point it at the rim, or shots will miss left and right.',
+        youthCure: 'No chicken wing! Tuck it in and point it at the rim.',
+        drill: {
+          name: 'Wall-side shots',
+          setUp: 'Stand with a wall right beside your shooting arm. Shoot along it without your elbow touching.',
+          reps: '3 sets of 10',
+          cue: 'Elbow to the rim',
+        },
+      },
+    },
+  ],
+};

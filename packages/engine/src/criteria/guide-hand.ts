@@ -1,0 +1,80 @@
+import { distance, mix } from '../body/geometry.ts';
+import { around, meanOver, type Span } from '../body/signal.ts';
+import { offset } from '../coaching/amounts.ts';
+import type { Shot } from '../phases/shot.ts';
+import { ESTIMATE, fromFront, sightOf } from '../scoring/sight.ts';
+import type { Rule } from './rule.ts';
+
+const JUST_AFTER_RELEASE: Span = [0.04, 0.18];
+
+const guideSight = (shot: Shot, span: Span) =>
+  Math.min(mix(ESTIMATE, 1, fromFront(shot)), sightOf([shot.guide.wrist, shot.shooting.wrist], span));
+
+const HAND_OFF_THE_BALL = {
+  name: 'Hover hand',
+  setUp: 'Stand close to the basket. Hold your guide hand a finger’s width off the ball and shoot.',
+  reps: '3 sets of 10',
+  cue: 'One hand shoots, one hand guides',
+};
+
+export const guideHand: Rule = {
+  weight: 1,
+  youthFloor: 5,
+  benefit: 'With one hand pushing, the ball flies straight.',
+  filming: 'Your other hand was hidden. Film from the front to check it.',
+  upkeep: HAND_OFF_THE_BALL,
+  measures: [
+    {
+      label: 'Shooting hand past the guide hand',
+      unit: 'stature',
+      read(shot) {
+        const { shooting, guide, middle } = shot;
+        const gap = (t: number) =>
+          distance(middle.shoulder.at(t), shooting.wrist.at(t)) - distance(middle.shoulder.at(t), guide.wrist.at(t));
+        return { value: meanOver(gap, JUST_AFTER_RELEASE), at: 0.1, sight: guideSight(shot, JUST_AFTER_RELEASE) };
+      },
+      saw: (value) => `your shooting hand finished ${offset(value, 'past', 'short of', 'level with')} your guide hand`,
+      aim: 'a gap of half a ball or more',
+      praise: 'your guide hand let go in time',
+      low: {
+        good: 0.06,
+        fault: 0,
+        name: 'two_hand_push',
+        verdict: (too) => `your guide hand pushed ${too} much`,
+        cure: 'Let it come off the side of the ball while your shooting arm goes on.',
+        youthCure: 'Using two hands for power is normal at your age. Move closer and let one hand do the pushing.',
+        drill: HAND_OFF_THE_BALL,
+      },
+    },
+    {
+      label: 'Guide hand below the shooting hand at the set point',
+      unit: 'stature',
+      read(shot) {
+        const { shooting, guide, phases } = shot;
+        const set = around(phases.set, 0.04);
+        return {
+          value: meanOver((t) => shooting.wrist.at(t).y - guide.wrist.at(t).y, set),
+          at: phases.set,
+          sight: guideSight(shot, set),
+        };
+      },
+      saw: (value) =>
+        `as you began to push, it was ${offset(value, 'below', 'above', 'level with')} your shooting hand`,
+      aim: 'both hands on the ball until your arm starts to straighten',
+      praise: 'your guide hand stayed with the ball',
+      high: {
+        good: 0.1,
+        fault: 0.2,
+        name: 'guide_hand_drops',
+        verdict: (too) => `your guide hand dropped ${too} early`,
+        cure: 'Keep it on the side of the ball all the way up to your forehead.',
+        drill: {
+          name: 'Two hands up',
+          setUp: 'Shoot from close in and freeze with both hands above your head.',
+          reps: '3 sets of 10',
+          cue: 'Both hands finish high',
+        },
+      },
+    },
+  ],
+};

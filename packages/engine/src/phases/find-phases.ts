@@ -1,0 +1,89 @@
+import { elbowAngle } from '../body/angles.ts';
+import { mix, ramp } from '../body/geometry.ts';
+import type { Shooter } from '../body/shooter.ts';
+import { firstMoment, highest, lowest, rateOf, type Signal } from '../body/signal.ts';
+
+/** Real seconds from the release; null for a phase that the clip does not hold. */
+export interface ShotPhases {
+  /** The ball's lowest point before its last rise. */
+  pocket: number | null;
+  /** The hips leave their lowest point. */
+  load: number;
+  /** False when the clip starts with the hips already rising, so that `load` is only its first moment. */
+  loadSeen: boolean;
+  /** The elbow starts to open. */
+  set: number;
+  /** The hips reach their top. */
+  apex: number | null;
+  /** The feet are back down. */
+  land: number | null;
+  /** 0 for a set shot, 1 for a jump shot, and between for a small hop. */
+  jump: number;
+}
+
+const LONGEST_RISE_SEC = 1.3;
+const SET_ELBOW = 90;
+/** Hips this near their lowest or highest point count as there: the extreme itself wanders along a flat stretch. */
+const NEAR_BOTTOM = 0.005;
+const NEAR_TOP = 0.01;
+
+/** Walks back from `from` to the bottom of the last dip, without going over into an earlier dribble or step. */
+function lastDip(height: Signal, from: number, earliest: number): { t: number; value: number } {
+  let bottom = Infinity;
+  const edge = firstMoment(from, earliest, (t) => {
+    bottom = Math.min(bottom, height(t));
+    return height(t) > bottom + 0.03;
+  });
+  return lowest(height, [edge ?? earliest, from]);
+}
+
+const startsRising = (height: Signal, dip: number, start: number, speed: number) =>
+  dip < start + 0.02 && rateOf(height)(start + 0.03) > speed;
+
+function findSet({ shooting }: Shooter, earliest: number): number {
+  const elbow = elbowAngle(shooting);
+  const tightest = lowest(elbow, [Math.max(earliest, -0.45), 0]);
+  const opening = Math.max(SET_ELBOW, tightest.value + 8);
+  return firstMoment(0, tightest.t, (t) => elbow(t) <= opening) ?? tightest.t;
+}
+
+function findPocket({ shooting, middle }: Shooter, set: number, earliest: number, start: number): number | null {
+  const height: Signal = (t) => shooting.wrist.at(t).y;
+  const lift = firstMoment(set, earliest, (t) => height(t) < middle.shoulder.at(t).y - 0.03) ?? earliest;
+  const dip = lift > earliest ? lastDip(height, lift, earliest) : lowest(height, [earliest, set]);
+  if (startsRising(height, dip.t, start, 0.3)) return null;
+  return firstMoment(set, dip.t, (t) => height(t) <= dip.value + NEAR_BOTTOM) ?? dip.t;
+}
+
+export function findPhases(shooter: Shooter): ShotPhases {
+  const [start, end] = shooter.skeleton.span;
+  const earliest = Math.max(start, -LONGEST_RISE_SEC);
+  const hips: Signal = (t) => shooter.middle.hip.at(t).y;
+  const ankles: Signal = (t) => shooter.middle.ankle.at(t).y;
+
+  const lateLow = lowest(hips, [Math.max(earliest, -0.7), -0.05]);
+  const dip = lastDip(hips, lateLow.t, earliest);
+  const load = firstMoment(-0.05, dip.t, (t) => hips(t) <= dip.value + NEAR_BOTTOM) ?? dip.t;
+  const set = findSet(shooter, earliest);
+
+  const top = highest(hips, [load, Math.min(end, 0.45)]);
+  const jump = ramp(ankles(top.t) - ankles(load), 0.04, 0.09);
+  const arrives = firstMoment(load, top.t, (t) => hips(t) >= top.value - NEAR_TOP) ?? top.t;
+  const leaves = firstMoment(top.t, end, (t) => hips(t) < top.value - NEAR_TOP) ?? top.t;
+  const stillRising = top.t > end - 0.02 && rateOf(hips)(end - 0.03) > 0.15;
+  const apex = stillRising ? null : mix(arrives, (arrives + leaves) / 2, jump);
+
+  const down = lowest(ankles, [top.t, Math.min(end, top.t + 0.6)]);
+  const isBackDown = down.value - ankles(load) < 0.04 || down.t < end - 0.05;
+  const touches = firstMoment(top.t, down.t, (t) => ankles(t) <= mix(down.value, ankles(top.t), 0.2));
+
+  return {
+    pocket: findPocket(shooter, set, earliest, start),
+    load,
+    loadSeen: !startsRising(hips, dip.t, start, 0.15),
+    set,
+    apex,
+    land: isBackDown && apex !== null ? (touches ?? down.t) : null,
+    jump,
+  };
+}

@@ -1,0 +1,41 @@
+import type { Confidence } from '@shot-analysis/core';
+import { ramp } from '../body/geometry.ts';
+import type { Joint, Shooter } from '../body/shooter.ts';
+import { meanOver, type Span } from '../body/signal.ts';
+
+/*
+ * Sight is how well the camera saw a measure, from 0 to 1. It is a number rather than a label so that a camera moved
+ * by one step, or a slightly dimmer picture, cannot make a score jump.
+ */
+
+/** The most sight that a proxy can have. */
+export const ESTIMATE = 0.5;
+const GLIMPSE = 0.15;
+const LOWEST_ESTIMATED_SCORE = 5;
+
+export function confidenceAt(sight: number): Confidence {
+  if (sight > ESTIMATE) return 'measured';
+  return sight > GLIMPSE ? 'estimated' : 'not_seen';
+}
+
+/** An estimate never scores below 5. The floor falls away as the sight gets better. */
+export const scoreFloorAt = (sight: number): number => LOWEST_ESTIMATED_SCORE * ramp(sight, 0.8, ESTIMATE);
+
+/** Whether all of these joints are in the picture and in plain view. */
+export function sightOf(joints: Joint[], span: Span): number {
+  return Math.min(
+    ...joints.flatMap(({ visibility, inPicture }) => [
+      ramp(meanOver(visibility, span), 0.05, 0.5),
+      ramp(meanOver(inPicture, span), 0.4, 0.9),
+    ]),
+  );
+}
+
+/** For what happens along the line to the basket. */
+export const fromSide = ({ yaw }: Shooter): number => ramp(Math.abs(yaw), 70, 40);
+
+/** For what happens across it. */
+export const fromFront = ({ yaw }: Shooter): number => ramp(Math.abs(yaw), 35, 65);
+
+/** For anything in seconds. */
+export const byTheClock = ({ skeleton }: Shooter): number => (skeleton.clock.isReal ? 1 : 0);
