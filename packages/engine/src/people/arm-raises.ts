@@ -1,0 +1,86 @@
+import type { Size } from '../video/frame.ts';
+import type { QuarterTurns } from '../video/read-frames.ts';
+import { ANKLES, between, SHOULDERS, statureOf, WRISTS } from './body.ts';
+import type { Pose } from './estimate-pose.ts';
+import { turnPose } from './move-pose.ts';
+import type { Track } from './people-tracker.ts';
+import { clamp, mean } from './statistics.ts';
+
+/** A hand going up over the head. Only the ball can say whether it was a shot. */
+export interface ArmRaise {
+  /** Whose hand, as scanned. */
+  person: Track;
+  /** The turn that stands them upright, and their poses in the picture so turned. */
+  quarterTurns: QuarterTurns;
+  upright: Track;
+  stature: number;
+  /** When the hand got near its highest, which in a shot is close to the release. */
+  topSec: number;
+  /** How many times slower than a real shot the hand rose; 1 at the least. */
+  slowness: number;
+  /** Higher for a raise that is more like a shot and better filmed. */
+  promise: number;
+}
+
+/** Heights of the higher wrist over the shoulders, in statures. A straight arm overhead reaches about 0.3. */
+const REACH = { raised: 0.13, lowered: 0.05, nearTop: 0.04, full: 0.25 };
+/** Statures a second. The hand of a slow shot rises about this fast at some point. */
+const SLOWEST_REAL_RISE = 0.9;
+const MAX_SLOWNESS = 8;
+const RISE_LOOK_BACK_SEC = 3;
+
+export function findArmRaises(person: Track, picture: Size): ArmRaise[] {
+  const quarterTurns = turnsToUpright(person);
+  const upright = person.map((pose) => turnPose(pose, picture, quarterTurns));
+  const stature = statureOf(upright);
+  const reaches = upright.map(reachOf);
+
+  return raisedSpans(reaches).map(({ first, last }) => {
+    const peak = Math.max(...reaches.slice(first, last + 1));
+    const top = reaches.findIndex(
+      (reach, index) => index >= first && reach >= Math.min(peak - REACH.nearTop, REACH.full),
+    );
+    const topSec = upright[top]!.sec;
+    const rise = fastestRise(upright.slice(0, top + 2), stature, topSec);
+    const slowness = top > 0 ? clamp(SLOWEST_REAL_RISE / rise, 1, MAX_SLOWNESS) : 1;
+    const filmed = Math.min(1, topSec - upright[0]!.sec) + Math.min(1, upright.at(-1)!.sec - topSec);
+    const feet = mean(ANKLES.map((ankle) => upright[top]!.landmarks[ankle]!.visibility));
+    const promise = statureOf([upright[top]!]) * clamp(peak / REACH.full, 0, 1) * (1 + filmed) * (1 + feet);
+    return { person, quarterTurns, upright, stature, topSec, slowness, promise };
+  });
+}
+
+function turnsToUpright(track: Track): QuarterTurns {
+  const across = mean(track.map(({ crop }) => Math.sin(crop.turn)));
+  const up = mean(track.map(({ crop }) => Math.cos(crop.turn)));
+  return (-Math.round(Math.atan2(across, up) / (Math.PI / 2)) & 3) as QuarterTurns;
+}
+
+function higherWristY({ landmarks }: Pose): number {
+  return Math.min(...WRISTS.map((wrist) => landmarks[wrist]!.y));
+}
+
+function reachOf(pose: Pose): number {
+  return (between(pose.landmarks, SHOULDERS).y - higherWristY(pose)) / statureOf([pose]);
+}
+
+/** The runs of poses from the hand going over the head until it is back near the shoulder. */
+function raisedSpans(reaches: number[]): { first: number; last: number }[] {
+  const spans: { first: number; last: number }[] = [];
+  let isUp = false;
+  reaches.forEach((reach, index) => {
+    if (!isUp && reach >= REACH.raised) spans.push({ first: index, last: index });
+    isUp = reach >= (isUp ? REACH.lowered : REACH.raised);
+    if (isUp) spans.at(-1)!.last = index;
+  });
+  return spans;
+}
+
+function fastestRise(poses: Pose[], stature: number, topSec: number): number {
+  const rising = poses.filter(({ sec }) => sec >= topSec - RISE_LOOK_BACK_SEC);
+  const speeds = rising.slice(1).map((pose, index) => {
+    const before = rising[index]!;
+    return (higherWristY(before) - higherWristY(pose)) / stature / (pose.sec - before.sec);
+  });
+  return Math.max(0, ...speeds);
+}

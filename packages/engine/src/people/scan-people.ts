@@ -1,0 +1,61 @@
+import type { Crop } from '../models/crop-image.ts';
+import type { Frame, Size } from '../video/frame.ts';
+import { readFrames, scaledSize, type Clip } from '../video/read-frames.ts';
+import { scalePose } from './move-pose.ts';
+import { coveringTiles, MotionMap } from './motion-map.ts';
+import { PeopleTracker, type Track } from './people-tracker.ts';
+
+/** Quick finds nearly every shooter. Thorough is the second opinion that a clip gets before it is sent back. */
+export type Effort = 'quick' | 'thorough';
+
+const EFFORTS = {
+  quick: { model: 'lite', gapSec: 0.15, pixels: 960 * 540, lookEverySec: 0.6, sweepEverySec: Infinity },
+  thorough: { model: 'full', gapSec: 0.09, pixels: 1280 * 720, lookEverySec: 0.25, sweepEverySec: 0.5 },
+} as const;
+
+/** What a thorough scan's sweeps take turns at: the usual tiles, a clip on either side, and very small people. */
+const SWEEPS = [{}, { turn: Math.PI / 2 }, { turn: -Math.PI / 2 }, { share: 0.35 }];
+/** Sweeps cost the most, so a long clip spreads this many over its length. */
+const MAX_SWEEPS = 12;
+/** A real person is this clear in at least a few frames; a pattern that fooled the model is not. */
+const REAL_PERSON = { clarity: 0.56, poses: 3 };
+
+/** Everyone in the clip, a few times a second, in pixels of the displayed picture. */
+export async function scanPeople(clip: Clip, effort: Effort, onProgress?: (share: number) => void): Promise<Track[]> {
+  const { model, gapSec, pixels } = EFFORTS[effort];
+  const { info, signal } = clip;
+  const size = scaledSize(info, Math.min(1, Math.sqrt(pixels / (info.width * info.height))));
+  const tracker = new PeopleTracker({ model, signal });
+  const motion = new MotionMap(size);
+  const tilesAt = searchPlan(effort, size, motion, info.durationSec);
+
+  let previous: Frame | undefined;
+  for await (const frame of readFrames(clip, { size, minGapSec: gapSec, hurried: effort === 'quick' })) {
+    if (previous) motion.add(previous, frame, tracker.crops);
+    await tracker.advance(frame, tilesAt(frame.sec, tracker.seesSomeone));
+    previous = frame;
+    onProgress?.(frame.sec / info.durationSec);
+  }
+  return tracker.tracks
+    .filter((track) => track.filter(({ clarity }) => clarity >= REAL_PERSON.clarity).length >= REAL_PERSON.poses)
+    .map((track) => track.map((pose) => scalePose(pose, info.width / size.width)));
+}
+
+/** Where to look for new people: everywhere at first, then where something moves, and more often while nobody is known. */
+function searchPlan(effort: Effort, size: Size, motion: MotionMap, durationSec: number) {
+  const { lookEverySec, sweepEverySec } = EFFORTS[effort];
+  let sweeps = 0;
+  let nextSweepSec = -Infinity;
+  let nextLookSec = 0;
+  return (sec: number, seesSomeone: boolean): Crop[] => {
+    if (sec >= nextSweepSec) {
+      nextSweepSec = sec + Math.max(sweepEverySec, durationSec / MAX_SWEEPS);
+      return coveringTiles(size, SWEEPS[sweeps++ % SWEEPS.length]);
+    }
+    if (seesSomeone && sec < nextLookSec) return [];
+    nextLookSec = sec + lookEverySec;
+    const moving = motion.takeTile();
+    if (!moving) return [];
+    return seesSomeone ? [moving] : [moving, coveringTiles(size)[0]!];
+  };
+}

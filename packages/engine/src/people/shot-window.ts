@@ -1,0 +1,108 @@
+import type { Point } from '../observation.ts';
+import type { Box, Frame, Size } from '../video/frame.ts';
+import { readFrames, scaledSize, turnedSize, type Clip } from '../video/read-frames.ts';
+import { withoutRepeats } from '../video/repeated-frames.ts';
+import type { ArmRaise } from './arm-raises.ts';
+import { bodyBox } from './motion-map.ts';
+import { scalePose } from './move-pose.ts';
+import type { Track } from './people-tracker.ts';
+import { cropAt } from './smooth-crops.ts';
+import { clamp } from './statistics.ts';
+
+/** The seconds and the part of the picture around one arm raise. */
+export interface ShotWindow {
+  /** Upright and distinct, about 30 to a real second. */
+  frames: Frame[];
+  /** The scanned poses, in the frames' pixels. */
+  scanned: Track;
+  /** A point of the frames times `scale`, plus `shift`, is that point of the upright picture. */
+  scale: number;
+  shift: Point;
+}
+
+/** Real seconds around the top of the raise: from before the dip until after the landing. */
+const SPAN_SEC = { before: 1.5, after: 1.2 };
+const FRAMES_PER_SEC = 30;
+/** The pose model sees a person about 200 px tall, so more detail than this only costs time and memory. */
+const MAX_STATURE_PX = 300;
+/** Statures around the hips, with room for the first part of the flight. */
+const ROOM = { sideways: 1.9, above: 2, below: 0.8 };
+const MAX_WINDOW_BYTES = 150 * 2 ** 20;
+
+/** One block serves every window in turn, since the garbage collector would let several pile up. */
+const spareBlocks: Uint8Array[] = [];
+
+/** Decodes a window and lends it to `use`. The frames' memory is reused afterwards. */
+export async function withShotWindow<T>(clip: Clip, raise: ArmRaise, use: (window: ShotWindow) => Promise<T>) {
+  const block = spareBlocks.pop() ?? new Uint8Array(MAX_WINDOW_BYTES);
+  try {
+    return await use(await readWindow(clip, raise, block));
+  } finally {
+    if (spareBlocks.length === 0) spareBlocks.push(block);
+  }
+}
+
+async function readWindow(clip: Clip, raise: ArmRaise, block: Uint8Array): Promise<ShotWindow> {
+  const { info } = clip;
+  const { topSec, slowness, quarterTurns } = raise;
+  const span = {
+    fromSec: Math.max(0, topSec - SPAN_SEC.before * slowness),
+    toSec: Math.min(info.durationSec, topSec + SPAN_SEC.after * slowness),
+  };
+  const everyNth = Math.max(1, Math.floor((info.fps * slowness) / FRAMES_PER_SEC + 0.4));
+  const frameCount = ((span.toSec - span.fromSec) * info.fps) / everyNth + 3;
+
+  const picture = turnedSize(info, quarterTurns);
+  const area = areaAround(raise, span, picture);
+  const affordable = Math.sqrt(block.length / frameCount / (3 * area.width * area.height));
+  const size = scaledSize(info, Math.min(1, MAX_STATURE_PX / raise.stature, affordable));
+  const zoom = size.width / info.width;
+  const cut = evenBox(area, zoom, turnedSize(size, quarterTurns));
+
+  let used = 0;
+  // Uneven frame rates can put more frames in the span than the mean rate promised.
+  const allocate = (bytes: number) =>
+    used + bytes <= block.length ? block.subarray(used, (used += bytes)) : new Uint8Array(bytes);
+  const frames: Frame[] = [];
+  const minGapSec = (everyNth - 0.4) / info.fps;
+  for await (const frame of readFrames(clip, { size, quarterTurns, cut, span, minGapSec, allocate }))
+    frames.push(frame);
+
+  const scanned = raise.upright.map((pose) => scalePose(pose, zoom, { x: -cut.x, y: -cut.y }));
+  return {
+    frames: withoutRepeats(frames, bodyBox(cropAt(scanned, topSec))),
+    scanned,
+    scale: 1 / zoom,
+    shift: { x: cut.x / zoom, y: cut.y / zoom },
+  };
+}
+
+function areaAround({ upright, stature, topSec }: ArmRaise, span: { fromSec: number; toSec: number }, picture: Size) {
+  const hips = cropAt(upright, topSec);
+  const bodies = upright.filter(({ sec }) => sec >= span.fromSec && sec <= span.toSec).map(({ crop }) => crop);
+  const edge = (pick: typeof Math.min, axis: 'x' | 'y', statures: number, length: number) => {
+    const outward = Math.sign(statures) / 2;
+    return clamp(
+      pick(hips[axis] + statures * stature, ...bodies.map((crop) => crop[axis] + outward * crop.side)),
+      0,
+      length,
+    );
+  };
+  const x = edge(Math.min, 'x', -ROOM.sideways, picture.width);
+  const y = edge(Math.min, 'y', -ROOM.above, picture.height);
+  const right = edge(Math.max, 'x', ROOM.sideways, picture.width);
+  const bottom = edge(Math.max, 'y', ROOM.below, picture.height);
+  return { x, y, width: right - x, height: bottom - y };
+}
+
+function evenBox(box: Box, zoom: number, within: Size): Box {
+  const even = (length: number) => 2 * Math.floor((length * zoom) / 2 + 0.25);
+  const width = clamp(even(box.width), 2, within.width);
+  const height = clamp(even(box.height), 2, within.height);
+  return {
+    x: Math.min(even(box.x), within.width - width),
+    y: Math.min(even(box.y), within.height - height),
+    width,
+    height,
+  };
+}
