@@ -152,6 +152,27 @@ CREATE TABLE "teams" (
 	CONSTRAINT "team_balance_not_negative" CHECK ("teams"."analysis_balance" >= 0)
 );
 --> statement-breakpoint
+CREATE TABLE "training_deletions" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	CONSTRAINT "training_deletions_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "training_entries" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"type" text NOT NULL,
+	"minutes" integer NOT NULL,
+	"date" date NOT NULL,
+	"notes" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"edited_at" timestamp (3) with time zone NOT NULL,
+	"future_writes" text[] NOT NULL,
+	CONSTRAINT "training_entries_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "analyses" ADD CONSTRAINT "analyses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -166,6 +187,8 @@ ALTER TABLE "memberships" ADD CONSTRAINT "memberships_team_id_teams_id_fk" FOREI
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rsvps" ADD CONSTRAINT "rsvps_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rsvps" ADD CONSTRAINT "rsvps_membership_fk" FOREIGN KEY ("team_id","user_id") REFERENCES "public"."memberships"("team_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "training_deletions" ADD CONSTRAINT "training_deletions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "training_entries" ADD CONSTRAINT "training_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_rotated_at_index" ON "sessions" USING btree ("rotated_at");--> statement-breakpoint
 CREATE INDEX "analyses_user_id_created_at_id_index" ON "analyses" USING btree ("user_id","created_at","id");--> statement-breakpoint
@@ -176,4 +199,7 @@ CREATE INDEX "throttles_resets_at_index" ON "throttles" USING btree ("resets_at"
 CREATE INDEX "events_team_id_starts_at_id_index" ON "events" USING btree ("team_id","starts_at","id");--> statement-breakpoint
 CREATE INDEX "events_team_id_ends_at_index" ON "events" USING btree ("team_id","ends_at");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "rsvps_team_id_user_id_index" ON "rsvps" USING btree ("team_id","user_id");
+CREATE INDEX "rsvps_team_id_user_id_index" ON "rsvps" USING btree ("team_id","user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "training_deletions_user_id_revision_index" ON "training_deletions" USING btree ("user_id","revision");--> statement-breakpoint
+CREATE UNIQUE INDEX "training_entries_user_id_revision_index" ON "training_entries" USING btree ("user_id","revision");--> statement-breakpoint
+CREATE INDEX "training_entries_user_id_date_created_at_id_index" ON "training_entries" USING btree ("user_id","date","created_at","id");
