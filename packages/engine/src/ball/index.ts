@@ -1,0 +1,1 @@
+export { followBall, type BallFinding, type BallWindow, type NoShotReason } from './follow-ball.ts';

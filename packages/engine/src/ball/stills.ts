@@ -1,0 +1,90 @@
+import { between as partWay, distance } from '../body/geometry.ts';
+import type { Point, PoseFrame } from '../observation.ts';
+import { between, EARS, SHOULDERS, statureOf, WRISTS } from '../people/body.ts';
+import type { Frame } from '../video/frame.ts';
+import { findCameraMotion } from './camera-motion.ts';
+import { boxAround, shrink, type Thumbnail } from './thumbnail.ts';
+import { STATURE } from './units.ts';
+
+export type ShooterPose = Pick<PoseFrame, 'sec' | 'landmarks'>;
+
+/** One frame with the camera's motion undone, and the shooter in it. */
+export interface Still {
+  sec: number;
+  picture: Thumbnail;
+  wrists: Point[];
+  shoulders: Point;
+  head: Point;
+  /** The frame itself, its pixels per thumbnail pixel, and the camera's shift in its pixels. */
+  frame: Frame;
+  step: number;
+  shift: Point;
+}
+
+/** The ball's centre in one of the stills. */
+export interface Spot extends Point {
+  still: Still;
+}
+
+const NO_SHIFT = { x: 0, y: 0 };
+/** Hair, clothes and a held ball reach this far past the landmarks. */
+const BODY_MARGIN = 0.2 * STATURE;
+
+export function makeStills(frames: readonly Frame[], poses: readonly ShooterPose[]): Still[] {
+  const step = statureOf(poses) / STATURE;
+  const bodies = frames.map(({ sec }) => landmarksAt(poses, sec));
+  const shifts = findCameraMotion(
+    frames.map((frame) => shrink(frame, step, NO_SHIFT, 'green')),
+    bodies.map((body) =>
+      boxAround(
+        body.map(({ x, y }) => ({ x: x / step, y: y / step })),
+        BODY_MARGIN,
+      ),
+    ),
+  );
+  return frames.map((frame, index) => {
+    const shift = { x: shifts[index]!.x * step, y: shifts[index]!.y * step };
+    const body = bodies[index]!.map((landmark) => ({ ...landmark, ...fromFrame({ step, shift }, landmark) }));
+    return {
+      sec: frame.sec,
+      picture: shrink(frame, step, shift, 'rgb'),
+      wrists: WRISTS.map((wrist) => body[wrist]!),
+      shoulders: between(body, SHOULDERS),
+      head: between(body, EARS),
+      frame,
+      step,
+      shift,
+    };
+  });
+}
+
+function landmarksAt(poses: readonly ShooterPose[], sec: number): ShooterPose['landmarks'] {
+  const before = poses.findLast((pose) => pose.sec <= sec) ?? poses[0]!;
+  const after = poses.find((pose) => pose.sec > sec) ?? before;
+  const share = after === before ? 0 : (sec - before.sec) / (after.sec - before.sec);
+  return before.landmarks.map((landmark, index) => ({
+    ...landmark,
+    ...partWay(landmark, after.landmarks[index]!, share),
+  }));
+}
+
+export function fromFrame({ step, shift }: Pick<Still, 'step' | 'shift'>, { x, y }: Point): Point {
+  return { x: (x - shift.x) / step - 0.5, y: (y - shift.y) / step - 0.5 };
+}
+
+export function toFrame({ step, shift }: Still, { x, y }: Point): Point {
+  return { x: (x + 0.5) * step + shift.x, y: (y + 0.5) * step + shift.y };
+}
+
+export function distanceToHands({ wrists }: Still, point: Point): number {
+  return Math.min(distance(wrists[0]!, point), distance(wrists[1]!, point));
+}
+
+export function higherWrist({ wrists }: Still): Point {
+  return wrists[0]!.y <= wrists[1]!.y ? wrists[0]! : wrists[1]!;
+}
+
+/** The higher wrist's height over the shoulders. */
+export function handHeight(still: Still): number {
+  return still.shoulders.y - higherWrist(still).y;
+}
