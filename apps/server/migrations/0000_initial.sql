@@ -78,12 +78,56 @@ CREATE TABLE "messages" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"team_id" uuid NOT NULL,
 	"seq" integer NOT NULL,
-	"user_id" uuid,
+	"user_id" uuid NOT NULL,
 	"client_id" text NOT NULL,
 	"text" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "messages_teamId_seq_unique" UNIQUE("team_id","seq"),
 	CONSTRAINT "messages_userId_teamId_clientId_unique" UNIQUE("user_id","team_id","client_id")
+);
+--> statement-breakpoint
+CREATE TABLE "socket_io_attachments" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now(),
+	"payload" "bytea"
+);
+--> statement-breakpoint
+CREATE TABLE "credit_ledger" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "credit_ledger_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"at" timestamp (3) with time zone NOT NULL,
+	"account" text NOT NULL,
+	"reason" text NOT NULL,
+	"amount" integer NOT NULL,
+	"user_id" uuid,
+	"team_id" uuid,
+	"analysis_id" uuid,
+	"purchase_id" uuid,
+	"week_start" date,
+	"month_key" text,
+	"plan" text,
+	"paid_until" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "entitlements" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"token_balance" integer DEFAULT 0 NOT NULL,
+	"player_until" timestamp (3) with time zone,
+	"pro_until" timestamp (3) with time zone,
+	"renews" boolean DEFAULT false NOT NULL,
+	"held_periods" jsonb,
+	CONSTRAINT "token_balance_not_negative" CHECK (token_balance >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "purchases" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid,
+	"product_id" text NOT NULL,
+	"kind" text NOT NULL,
+	"quantity" integer NOT NULL,
+	"store_transaction_id" text NOT NULL,
+	"team_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "purchases_store_transaction_id_unique" UNIQUE("store_transaction_id")
 );
 --> statement-breakpoint
 CREATE TABLE "loose_files" (
@@ -180,7 +224,11 @@ ALTER TABLE "analysis_days" ADD CONSTRAINT "analysis_days_user_id_users_id_fk" F
 ALTER TABLE "shot_results" ADD CONSTRAINT "shot_results_analysis_id_analyses_id_fk" FOREIGN KEY ("analysis_id") REFERENCES "public"."analyses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "upload_parts" ADD CONSTRAINT "upload_parts_analysis_id_analyses_id_fk" FOREIGN KEY ("analysis_id") REFERENCES "public"."analyses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "messages" ADD CONSTRAINT "messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "credit_ledger" ADD CONSTRAINT "credit_ledger_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "credit_ledger" ADD CONSTRAINT "credit_ledger_purchase_id_purchases_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."purchases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchases" ADD CONSTRAINT "purchases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assignments" ADD CONSTRAINT "assignments_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -194,6 +242,12 @@ CREATE INDEX "sessions_rotated_at_index" ON "sessions" USING btree ("rotated_at"
 CREATE INDEX "analyses_user_id_created_at_id_index" ON "analyses" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "analyses_done_index" ON "analyses" USING btree ("user_id","completed_at") WHERE status = 'done';--> statement-breakpoint
 CREATE INDEX "analyses_unfinished_index" ON "analyses" USING btree ("status","created_at") WHERE status in ('uploading', 'queued', 'processing');--> statement-breakpoint
+CREATE INDEX "credit_ledger_user_id_id_index" ON "credit_ledger" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "credit_ledger_week_index" ON "credit_ledger" USING btree ("user_id","week_start") WHERE week_start is not null;--> statement-breakpoint
+CREATE INDEX "credit_ledger_month_index" ON "credit_ledger" USING btree ("user_id","month_key") WHERE month_key is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "credit_ledger_analysis_index" ON "credit_ledger" USING btree ("analysis_id","reason") WHERE analysis_id is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "credit_ledger_purchase_index" ON "credit_ledger" USING btree ("purchase_id") WHERE purchase_id is not null;--> statement-breakpoint
+CREATE INDEX "purchases_user_id_index" ON "purchases" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "loose_files_remove_at_index" ON "loose_files" USING btree ("remove_at");--> statement-breakpoint
 CREATE INDEX "throttles_resets_at_index" ON "throttles" USING btree ("resets_at");--> statement-breakpoint
 CREATE INDEX "events_team_id_starts_at_id_index" ON "events" USING btree ("team_id","starts_at","id");--> statement-breakpoint
