@@ -1,0 +1,6 @@
+// Crashlytics has no browser version.
+export function startCrashReports(): void {}
+
+export function reportCrash(error: Error): void {
+  console.error(error);
+}

@@ -1,0 +1,71 @@
+import { userSchema, type PasswordChange, type SignIn, type TokenPair, type User } from '@shot-analysis/core';
+import { dismissNotice } from '@/store/notice';
+import { useSession } from '@/store/session';
+import { deviceTimeZone } from '@/utils/time-zone';
+import { clearAccountData } from './account-data';
+import { api } from './api';
+import { tokenStore } from './api/token-store';
+import { subjectOf } from './api/tokens';
+import { closeCache, openCache } from './query-client';
+import { eraseUserStorage, reopenUserStorage, userStorage } from './user-storage';
+
+const PROFILE_KEY = 'profile';
+
+useSession.subscribe((session, before) => {
+  if (before.signedIn && !session.signedIn) closeCache();
+});
+
+export async function rememberUser(user: User): Promise<void> {
+  useSession.setState({ user });
+  await userStorage(user).setItem(PROFILE_KEY, JSON.stringify(user));
+}
+
+async function enter(user: User): Promise<void> {
+  await openCache(userStorage(user));
+  useSession.setState({ signedIn: true, user });
+}
+
+/** Takes up the last session from the device alone, so that the app opens with no network. */
+export async function restoreSession(): Promise<void> {
+  const authSubject = subjectOf(await tokenStore.load());
+  if (!authSubject) return;
+  const stored = await userStorage({ authSubject }).getItem(PROFILE_KEY);
+  // An iPhone's keychain outlives the app, and a fresh install should start signed out.
+  if (!stored) return tokenStore.save(null);
+  await enter(userSchema.parse(JSON.parse(stored)));
+}
+
+export async function authenticate(call: 'signup' | 'signin', credentials: SignIn): Promise<void> {
+  const body = { ...credentials, timezone: deviceTimeZone() };
+  await tokenStore.save(await api.post<TokenPair>(`/auth/${call}`, body, { guest: true }));
+  const user = await api.get<User>('/me');
+  reopenUserStorage(user);
+  await rememberUser(user);
+  dismissNotice();
+  await enter(user);
+}
+
+/** The server signs out every other device and gives this one new tokens. */
+export async function changePassword(change: PasswordChange): Promise<void> {
+  await tokenStore.save(await api.post<TokenPair>('/me/password', change));
+}
+
+async function leaveAndErase(user: User): Promise<void> {
+  // Begun first, while the features' workers are still mounted and registered.
+  const cleared = clearAccountData(user);
+  dismissNotice();
+  useSession.setState({ signedIn: false });
+  await Promise.all([tokenStore.save(null), cleared, eraseUserStorage(user)]);
+}
+
+/** Works offline too: the device then forgets the refresh token, and the server lets it expire. */
+export async function signOut(user: User): Promise<void> {
+  const tokens = await tokenStore.load();
+  if (tokens) api.post('/auth/signout', { refreshToken: tokens.refreshToken }, { guest: true }).catch(() => {});
+  await leaveAndErase(user);
+}
+
+export async function deleteAccount(user: User, password: string): Promise<void> {
+  await api.delete('/me', { password });
+  await leaveAndErase(user);
+}

@@ -1,0 +1,18 @@
+import { create } from 'zustand';
+
+export interface Notice {
+  message: string;
+  tone?: 'plain' | 'error';
+  action?: { label: string; onPress: () => void };
+}
+
+export const useNotice = create<{ notice: Notice | null }>(() => ({ notice: null }));
+
+/** Shows a short message over any screen, in place of the one before it. */
+export function notify(notice: Notice | string): void {
+  useNotice.setState({ notice: typeof notice === 'string' ? { message: notice } : notice });
+}
+
+export function dismissNotice(): void {
+  useNotice.setState({ notice: null });
+}
