@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { transact } from '../platform/database.ts';
 import type { Services } from '../platform/services.ts';
 import { removeLooseFiles } from '../platform/stored-files.ts';
+import { leaveAllTeams } from '../teams/leaving.ts';
 import { confirmPassword } from './change-password.ts';
 import { endAllSessions } from './sessions.ts';
 import { users, type UserRow } from './tables.ts';
@@ -11,6 +12,7 @@ export async function deleteAccount(services: Services, user: UserRow, password:
   await confirmPassword(services, user, password, 'password');
   await transact(services.db, async (tx) => {
     await lockUser(tx, user.id);
+    await leaveAllTeams(tx, user.id, services.clock.now());
     await endAllSessions(tx, user.id);
     // Every other record of theirs goes with this row.
     await tx.delete(users).where(eq(users.id, user.id));

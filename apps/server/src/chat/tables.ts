@@ -1,5 +1,5 @@
-import { integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
-import { users } from '../accounts/tables.ts';
+import { bigserial, customType, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { ownerColumn } from '../accounts/tables.ts';
 import { instant } from '../platform/columns.ts';
 import { teamColumn } from '../teams/tables.ts';
 
@@ -8,10 +8,9 @@ export const messages = pgTable(
   {
     id: uuid().primaryKey().defaultRandom(),
     teamId: teamColumn(),
-    /** 1, 2, 3… within the team, without gaps: the one order in which everybody reads. */
+    /** Counts up within the team: the one order in which everybody reads. */
     seq: integer().notNull(),
-    /** Null once the sender's account is gone. */
-    userId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    userId: ownerColumn(),
     clientId: text().notNull(),
     /** Null once deleted. The row stays, so that a late resend cannot bring the text back. */
     text: text(),
@@ -19,4 +18,10 @@ export const messages = pgTable(
   },
   (table) => [unique().on(table.teamId, table.seq), unique().on(table.userId, table.teamId, table.clientId)],
 );
-export type MessageRow = typeof messages.$inferSelect;
+
+/** The table that socket.io's PostgreSQL adapter expects, for packets too large for a notification. */
+export const socketAttachments = pgTable('socket_io_attachments', {
+  id: bigserial({ mode: 'number' }).primaryKey(),
+  createdAt: instant().defaultNow(),
+  payload: customType<{ data: Buffer }>({ dataType: () => 'bytea' })(),
+});

@@ -3,8 +3,12 @@ import helmet from '@fastify/helmet';
 import Fastify, { type FastifyBaseLogger } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { accountRoutes } from '../accounts/routes.ts';
+import { chatRoutes } from '../chat/routes.ts';
 import { MINUTE } from '../platform/clock.ts';
 import type { Services } from '../platform/services.ts';
+import { trainingRoutes } from '../training/routes.ts';
+import { teamRoutes } from '../teams/routes.ts';
+import { scheduleRoutes } from '../teams/schedule-routes.ts';
 import { addApiDocs } from './api-docs.ts';
 import { addErrorReplies } from './error-replies.ts';
 import { requireSignIn } from './require-sign-in.ts';
@@ -15,6 +19,10 @@ import { addWebApp } from './web-app.ts';
 const SUBJECTS: Routes[] = [
   statusRoutes,
   accountRoutes,
+  trainingRoutes,
+  teamRoutes,
+  scheduleRoutes,
+  chatRoutes,
   // end of subjects
 ];
 

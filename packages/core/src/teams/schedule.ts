@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { instantSchema, typedLine, typedText } from '../wire/fields.ts';
 import { pageQuerySchema, pageSchema } from '../wire/envelope.ts';
+import { teamParamsSchema } from './team.ts';
 
 export const EVENT_KINDS = ['practice', 'game', 'other'] as const;
 export type EventKind = (typeof EVENT_KINDS)[number];
@@ -47,7 +48,7 @@ export const teamEventSchema = z.object({
 });
 export type TeamEvent = z.infer<typeof teamEventSchema>;
 
-export const eventParamsSchema = z.object({ id: z.guid().toLowerCase(), eventId: z.guid() });
+export const eventParamsSchema = teamParamsSchema.extend({ eventId: z.guid() });
 
 export const scheduleQuerySchema = pageQuerySchema.extend({
   /** `upcoming` has not ended and comes soonest first; `past` comes latest first. */

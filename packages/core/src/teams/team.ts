@@ -35,7 +35,8 @@ export function isLastCoach({ role, coachCount }: Pick<Team, 'role' | 'coachCoun
   return role === 'coach' && coachCount === 1;
 }
 
-export const memberParamsSchema = z.object({ id: z.guid().toLowerCase(), userId: z.guid().toLowerCase() });
+export const teamParamsSchema = z.object({ id: z.guid().toLowerCase() });
+export const memberParamsSchema = teamParamsSchema.extend({ userId: z.guid().toLowerCase() });
 
 const COUNT_MESSAGE = `Give a whole number from 1 to ${MAX_ASSIGN_COUNT}.`;
 

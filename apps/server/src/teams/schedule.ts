@@ -1,0 +1,71 @@
+import {
+  newEventSchema,
+  rsvpClosedReason,
+  type EventChange,
+  type NewEvent,
+  type RsvpAnswer,
+  type TeamEvent,
+} from '@shot-analysis/core';
+import { and, eq } from 'drizzle-orm';
+import { ApiError, invalidField, notFound } from '../http/api-error.ts';
+import { onlyRow, type Transaction } from '../platform/database.ts';
+import type { Services } from '../platform/services.ts';
+import { actOnTeam, type Member } from './access.ts';
+import { announce } from './announce.ts';
+import { withAnswers } from './read-schedule.ts';
+import { events, rsvps, type EventRow } from './tables.ts';
+
+export function createEvent({ db }: Services, coach: Member, event: NewEvent): Promise<TeamEvent> {
+  const { teamId, userId: byUserId } = coach;
+  return actOnTeam(db, coach, 'coach', async (tx, membership) => {
+    const values = { teamId, ...toColumns(event) };
+    const created = onlyRow(await tx.insert(events).values(values).returning());
+    await announce(tx, { kind: 'event.changed', teamId, title: created.title, change: 'created', byUserId });
+    return onlyRow(await withAnswers(tx, membership, [created]));
+  });
+}
+
+export function changeEvent({ db }: Services, coach: Member, eventId: string, change: EventChange): Promise<TeamEvent> {
+  const { teamId, userId: byUserId } = coach;
+  return actOnTeam(db, coach, 'coach', async (tx, membership) => {
+    const before = await requireEvent(tx, teamId, eventId);
+    const times = { startsAt: before.startsAt.toISOString(), endsAt: before.endsAt.toISOString() };
+    const merged = newEventSchema.safeParse({ ...before, ...times, ...change });
+    if (!merged.success) throw invalidField('endsAt', onlyRow(merged.error.issues).message);
+
+    const values = { ...toColumns(merged.data), canceled: change.canceled };
+    const after = onlyRow(await tx.update(events).set(values).where(eq(events.id, eventId)).returning());
+    const what = after.canceled && !before.canceled ? 'canceled' : 'edited';
+    await announce(tx, { kind: 'event.changed', teamId, title: after.title, change: what, byUserId });
+    return onlyRow(await withAnswers(tx, membership, [after]));
+  });
+}
+
+export function answerEvent({ db, clock }: Services, member: Member, eventId: string, answer: RsvpAnswer) {
+  return actOnTeam(db, member, 'player', async (tx, membership): Promise<TeamEvent> => {
+    const event = await requireEvent(tx, member.teamId, eventId);
+    const updatedAt = clock.now();
+    const closedReason = rsvpClosedReason(event, updatedAt);
+    if (closedReason) throw new ApiError(409, 'rsvp_closed', closedReason);
+
+    await tx
+      .insert(rsvps)
+      .values({ ...member, eventId, answer, updatedAt })
+      .onConflictDoUpdate({ target: [rsvps.eventId, rsvps.userId], set: { answer, updatedAt } });
+    await announce(tx, { kind: 'rsvp.changed', teamId: member.teamId });
+    return onlyRow(await withAnswers(tx, membership, [event]));
+  });
+}
+
+async function requireEvent(tx: Transaction, teamId: string, eventId: string): Promise<EventRow> {
+  const [event] = await tx
+    .select()
+    .from(events)
+    .where(and(eq(events.id, eventId), eq(events.teamId, teamId)));
+  if (!event) throw notFound('event');
+  return event;
+}
+
+function toColumns({ title, kind, startsAt, endsAt, location }: NewEvent) {
+  return { title, kind, startsAt: new Date(startsAt), endsAt: new Date(endsAt), location: location || null };
+}

@@ -1,0 +1,60 @@
+import { z } from 'zod';
+import type { ErrorReply } from '../wire/envelope.ts';
+import { instantSchema, typedLine, typedText } from '../wire/fields.ts';
+import { teamParamsSchema } from './team.ts';
+
+export const MAX_MESSAGE_LENGTH = 2000;
+
+export const outgoingMessageSchema = z.object(
+  {
+    teamId: z.guid('That team was not found.').toLowerCase(),
+    text: typedText('A message', MAX_MESSAGE_LENGTH).refine((text) => text.trim() !== '', 'Type a message first.'),
+    /** A repeat with the same id is stored and broadcast only once. */
+    clientId: typedLine('The client id', 100),
+  },
+  'Send a teamId, a text and a clientId.',
+);
+export type OutgoingMessage = z.infer<typeof outgoingMessageSchema>;
+
+export const chatMessageSchema = z.object({
+  id: z.guid(),
+  teamId: z.guid(),
+  /** Rises with each message in the team: the one order in which everybody reads. */
+  seq: z.int(),
+  userId: z.guid(),
+  displayName: z.string(),
+  clientId: z.string(),
+  text: z.string(),
+  createdAt: instantSchema,
+});
+export type ChatMessage = z.infer<typeof chatMessageSchema>;
+
+export const messageParamsSchema = teamParamsSchema.extend({ messageId: z.guid() });
+
+/** `stored` is null when the message was stored earlier and has since been deleted. */
+export type SendReceipt = { ok: true; stored: ChatMessage | null } | ({ ok: false } & ErrorReply);
+
+export interface ScheduleChange {
+  teamId: string;
+  title: string;
+  change: 'created' | 'edited' | 'canceled';
+  byUserId: string;
+}
+
+export interface ClientSocketEvents {
+  'message.send': (message: OutgoingMessage, acknowledge: (receipt: SendReceipt) => void) => void;
+}
+
+export interface ServerSocketEvents {
+  'message.new': (message: ChatMessage) => void;
+  'message.deleted': (message: { teamId: string; id: string }) => void;
+  'event.changed': (change: ScheduleChange) => void;
+  'rsvp.changed': (answer: { teamId: string }) => void;
+  /** The roster, a role or a balance changed. It is also the last thing that a leaver hears. */
+  'team.changed': (team: { teamId: string }) => void;
+}
+
+/** A thread, newest first, with `arrived` in its place and no message twice. */
+export function withMessage(thread: readonly ChatMessage[], arrived: ChatMessage): ChatMessage[] {
+  return [arrived, ...thread.filter(({ id }) => id !== arrived.id)].sort((a, b) => b.seq - a.seq);
+}
