@@ -1,11 +1,13 @@
-import type { View } from '@shot-analysis/core';
+import type { Hand, View } from '@shot-analysis/core';
 import type { Launch } from '../observation.ts';
-import { toDegrees } from './geometry.ts';
+import { toDegrees, toRadians } from './geometry.ts';
 import { SIDES } from './parts.ts';
 import { meanOver, type Span, sum } from './signal.ts';
 import type { Skeleton } from './skeleton.ts';
 
 const AIMING: Span = [-0.4, 0.2];
+/** Most players aim with the shooting shoulder about this far ahead, which is not the camera's doing. */
+const TYPICAL_TURN_DEG = 8;
 const LARGEST_SIDE_YAW = 30;
 const LARGEST_OBLIQUE_YAW = 62;
 
@@ -23,7 +25,7 @@ export function findDirection(skeleton: Skeleton, launch: Launch | null): 1 | -1
 }
 
 /** Degrees by which the camera stands off the true side: +90 is in front of the shooter, -90 behind. */
-export function findYaw(skeleton: Skeleton): number {
+export function findYaw(skeleton: Skeleton, direction: 1 | -1, hand: Hand): number {
   const across = (axis: 'x' | 'z') =>
     meanOver(
       (t) =>
@@ -34,7 +36,10 @@ export function findYaw(skeleton: Skeleton): number {
         ),
       AIMING,
     );
-  return toDegrees(Math.atan2(across('x'), Math.abs(across('z'))));
+  const chest = toDegrees(Math.atan2(across('x'), Math.abs(across('z'))));
+  // The turn shows the back to a camera on the shooting side, and the chest to one on the other.
+  const isShootingSide = (hand === 'right') === (direction === 1);
+  return chest + (isShootingSide ? 1 : -1) * TYPICAL_TURN_DEG * Math.cos(toRadians(chest));
 }
 
 export function viewAt(yaw: number): View {

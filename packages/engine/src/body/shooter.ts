@@ -1,5 +1,6 @@
 import type { Hand, View } from '@shot-analysis/core';
 import type { Point, Point3, ShotObservation } from '../observation.ts';
+import { findRoll } from './camera-roll.ts';
 import { findDirection, findYaw, viewAt } from './camera-view.ts';
 import { between, mix, ramp, toRadians } from './geometry.ts';
 import { mapParts, otherSide, type Part } from './parts.ts';
@@ -31,6 +32,10 @@ export interface Shooter {
   /** Degrees off the true side: +90 is in front of the shooter, -90 behind. */
   yaw: number;
   view: View;
+  /** Degrees by which the picture was turned to stand the scene upright. */
+  roll: number;
+  /** How far ahead a point seems, in `Joint.at`, for each stature that it lies out to the shooting side. */
+  skew: number;
   shooting: Limbs;
   guide: Limbs;
   /** Midway between the two sides. */
@@ -54,15 +59,17 @@ export function describeShooter(observation: ShotObservation, statedHand?: Hand)
   const skeleton = buildSkeleton(observation);
   const direction = findDirection(skeleton, observation.ball.launch);
   const hand = findShootingHand(skeleton, direction, statedHand);
-  const yaw = findYaw(skeleton);
+  const yaw = findYaw(skeleton, direction, hand);
 
   // A small yaw is as likely to be the player's own turn as the camera's, so it is left alone.
   const undone = Math.min(Math.abs(yaw), LARGEST_UNDONE_YAW) * ramp(Math.abs(yaw), 15, 40);
   const forward = direction / Math.cos(toRadians(undone));
   const outward = (hand === 'left') === yaw > 0 ? 1 : -1;
+  const roll = findRoll(skeleton);
+  const [sin, cos] = [Math.sin(toRadians(roll)), Math.cos(toRadians(roll))];
   const scaled = ({ x, y }: Point, xScale: number) => ({
-    x: (x * xScale) / skeleton.stature,
-    y: -y / skeleton.stature,
+    x: ((x * cos + y * sin) * xScale) / skeleton.stature,
+    y: (x * sin - y * cos) / skeleton.stature,
   });
   const joint = ({ pixel, ...rest }: Track): Joint => ({
     ...rest,
@@ -78,6 +85,8 @@ export function describeShooter(observation: ShotObservation, statedHand?: Hand)
     direction,
     yaw,
     view: viewAt(yaw),
+    roll,
+    skew: outward * forward * Math.abs(Math.sin(toRadians(yaw))),
     shooting,
     guide,
     middle: mapParts((part) => midway(shooting[part], guide[part])),

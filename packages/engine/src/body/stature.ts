@@ -19,7 +19,7 @@ function statureOf(frames: Partial<Point3>[][]): number {
   return quantile(chains, 0.65) / CHAIN_SHARE_OF_STATURE;
 }
 
-export const statureInPixels = (poses: PoseFrame[]): number =>
+export const statureInPixels = (poses: Pick<PoseFrame, 'landmarks'>[]): number =>
   statureOf(poses.map(({ landmarks }) => landmarks.map(({ x, y }) => ({ x, y }))));
 
 export const statureInMetres = (poses: PoseFrame[]): number => statureOf(poses.map(({ world }) => world));

@@ -7,7 +7,7 @@ import type { Reading, Rule } from './rule.ts';
 
 const FINISH: Span = [0, 0.1];
 /** The ball leaves about this much flatter than the arm points. */
-const ARM_ABOVE_LAUNCH = 10;
+const ARM_ABOVE_LAUNCH = 3;
 
 function readLaunch(shot: Shot): Reading {
   const { launch, shooting, place } = shot;

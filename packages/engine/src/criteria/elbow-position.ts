@@ -1,11 +1,22 @@
-import { lean } from '../body/geometry.ts';
-import { meanOver, type Span } from '../body/signal.ts';
+import { lean, minus, toRadians } from '../body/geometry.ts';
+import { lowest, meanOver, type Span } from '../body/signal.ts';
 import { degrees, offset } from '../coaching/amounts.ts';
 import type { Shot } from '../phases/shot.ts';
-import { fromFront, fromSide, sightOf } from '../scoring/sight.ts';
+import { fromTrueFront, fromTrueSide, sightOf } from '../scoring/sight.ts';
 import type { Rule } from './rule.ts';
 
+/** In statures. */
+const UPPER_ARM = 0.16;
+
 const intoTheSet = ({ phases }: Shot): Span => [phases.set - 0.05, phases.set + 0.02];
+
+/** How far the elbow is outside the shoulder. Its reach forward, which an angled camera adds to that, is taken off. */
+function elbowOutside({ shooting, yaw, skew }: Shot, t: number): number {
+  const { x, y } = minus(shooting.elbow.across(t), shooting.shoulder.across(t));
+  const reach = Math.max(Math.abs(x), Math.sqrt(Math.max(0, UPPER_ARM ** 2 - y ** 2)));
+  const offFront = Math.sign(skew) * toRadians(90 - Math.abs(yaw));
+  return reach * Math.sin(Math.asin(x / reach) - offFront);
+}
 
 const WAITERS_TRAY = {
   name: 'Waiter’s tray',
@@ -25,19 +36,20 @@ export const elbowPosition: Rule = {
       unit: 'degrees',
       read(shot) {
         const { elbow, wrist } = shot.shooting;
-        return {
-          value: meanOver((t) => lean(elbow.at(t), wrist.at(t)), intoTheSet(shot)),
-          at: shot.phases.set,
-          sight: Math.min(fromSide(shot), sightOf([elbow, wrist], intoTheSet(shot))),
-        };
+        // The forearm swings up and then out, so its turning point is steadier than its tilt at any one moment.
+        const { t, value } = lowest(
+          (at) => lean(elbow.at(at), wrist.at(at)),
+          [shot.phases.set - 0.15, shot.phases.set + 0.02],
+        );
+        return { value, at: t, sight: Math.min(fromTrueSide(shot), sightOf([elbow, wrist], intoTheSet(shot))) };
       },
       saw: (value) => `your forearm tilted ${degrees(value)} ${value < 0 ? 'back' : 'forward'} as you began to push`,
-      aim: 'an upright forearm, between 25° back and 20° forward',
-      youthAim: 'an upright forearm, between 25° back and 35° forward',
+      aim: 'an upright forearm, between 30° back and 20° forward',
+      youthAim: 'an upright forearm, between 30° back and 35° forward',
       praise: 'your elbow was under the ball',
       low: {
-        good: -25,
-        fault: -45,
+        good: -30,
+        fault: -50,
         name: 'ball_slung_back',
         verdict: (too) => `the ball was ${too} far behind your elbow`,
         cure: 'Keep your wrist above your elbow, so that you lift the ball instead of throwing it.',
@@ -65,9 +77,9 @@ export const elbowPosition: Rule = {
       read(shot) {
         const { elbow, shoulder } = shot.shooting;
         return {
-          value: meanOver((t) => elbow.across(t).x - shoulder.across(t).x, intoTheSet(shot)),
+          value: meanOver((t) => elbowOutside(shot, t), intoTheSet(shot)),
           at: shot.phases.set,
-          sight: Math.min(fromFront(shot), sightOf([elbow, shoulder], intoTheSet(shot))),
+          sight: Math.min(fromTrueFront(shot), sightOf([elbow, shoulder], intoTheSet(shot))),
         };
       },
       saw: (value) => `it was ${offset(value, 'outside', 'inside', 'in line with')} your shoulder`,

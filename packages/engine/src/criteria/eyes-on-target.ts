@@ -7,12 +7,14 @@ import type { Reading, Rule } from './rule.ts';
 
 /** From between the ears to the tip of the nose, in statures. A height over this needs no side view. */
 const EAR_TO_NOSE = 0.065;
+/** On a level head, the line from the ears to the nose points down by about this much. */
+const NOSE_BELOW_EARS_DEG = 12;
 
 /** Gaze cannot be seen, so the head stands in for it. */
 function readHead(shot: Shot, summarise: (pitch: Signal, aiming: Span) => number): Reading {
   const { nose, middle, phases, skeleton } = shot;
   const aiming: Span = [Math.max(skeleton.span[0], phases.set - 0.35), phases.set];
-  const pitch: Signal = (t) => asinDegrees((nose.at(t).y - middle.ear.at(t).y) / EAR_TO_NOSE);
+  const pitch: Signal = (t) => asinDegrees((nose.at(t).y - middle.ear.at(t).y) / EAR_TO_NOSE) + NOSE_BELOW_EARS_DEG;
   return {
     value: summarise(pitch, aiming),
     at: phases.set,

@@ -2,11 +2,13 @@ import { asinDegrees } from '../body/geometry.ts';
 import type { Limbs } from '../body/shooter.ts';
 import { around, meanOver } from '../body/signal.ts';
 import { degrees, offset } from '../coaching/amounts.ts';
-import { ESTIMATE, fromFront, fromSide, sightOf } from '../scoring/sight.ts';
+import { ESTIMATE, fromFront, fromTrueSide, sightOf } from '../scoring/sight.ts';
 import type { Rule } from './rule.ts';
 
 /** Heel to toe, in statures. */
 const FOOT = 0.14;
+/** A camera off square shows some of the stance's width as one foot being ahead. */
+const TYPICAL_STANCE = 0.17;
 
 export const footAlignment: Rule = {
   weight: 0.7,
@@ -26,17 +28,17 @@ export const footAlignment: Rule = {
         const { shooting, guide, middle, phases } = shot;
         const grounded = around(phases.load, 0.1);
         return {
-          value: meanOver((t) => shooting.ankle.at(t).x - guide.ankle.at(t).x, grounded),
+          value: meanOver((t) => shooting.ankle.at(t).x - guide.ankle.at(t).x, grounded) - shot.skew * TYPICAL_STANCE,
           at: phases.load,
-          sight: Math.min(ESTIMATE, fromSide(shot), sightOf([middle.ankle], grounded)),
+          sight: Math.min(ESTIMATE, fromTrueSide(shot), sightOf([middle.ankle], grounded)),
         };
       },
       saw: (value) => `your shooting foot was ${offset(value, 'ahead of', 'behind', 'level with')} the other one`,
       aim: 'level feet, or your shooting foot a little ahead',
       praise: 'your feet were lined up well',
       low: {
-        good: -0.02,
-        fault: -0.09,
+        good: -0.04,
+        fault: -0.11,
         name: 'wrong_foot_ahead',
         verdict: (too) => `your other foot was ${too} far forward`,
         cure: 'Slide the foot under your shooting hand forward.',
@@ -49,8 +51,8 @@ export const footAlignment: Rule = {
         },
       },
       high: {
-        good: 0.12,
-        fault: 0.22,
+        good: 0.14,
+        fault: 0.24,
         name: 'lunge',
         verdict: (too) => `your shooting foot was ${too} far forward`,
         cure: 'Take a shorter step, so that both legs can push.',
@@ -79,8 +81,8 @@ export const footAlignment: Rule = {
       saw: (value) => `they pointed ${degrees(value)} apart`,
       praise: 'your feet pointed the same way',
       high: {
-        good: 20,
-        fault: 40,
+        good: 25,
+        fault: 45,
         name: 'splayed_feet',
         verdict: (too) => `your feet were ${too} far from pointing the same way`,
         cure: 'Set them side by side, like train tracks.',

@@ -1,4 +1,4 @@
-import { distance, mix } from '../body/geometry.ts';
+import { distance, mix, ramp } from '../body/geometry.ts';
 import { around, meanOver, type Span } from '../body/signal.ts';
 import { offset } from '../coaching/amounts.ts';
 import type { Shot } from '../phases/shot.ts';
@@ -31,13 +31,16 @@ export const guideHand: Rule = {
         const { shooting, guide, middle } = shot;
         const gap = (t: number) =>
           distance(middle.shoulder.at(t), shooting.wrist.at(t)) - distance(middle.shoulder.at(t), guide.wrist.at(t));
-        return { value: meanOver(gap, JUST_AFTER_RELEASE), at: 0.1, sight: guideSight(shot, JUST_AFTER_RELEASE) };
+        // Where one arm covers the other, the pose model draws them both in one place, whatever the hidden one does.
+        const apart = meanOver((t) => distance(shooting.wrist.across(t), guide.wrist.across(t)), JUST_AFTER_RELEASE);
+        const sight = Math.min(guideSight(shot, JUST_AFTER_RELEASE), ramp(apart, 0.04, 0.1));
+        return { value: meanOver(gap, JUST_AFTER_RELEASE), at: 0.1, sight };
       },
       saw: (value) => `your shooting hand finished ${offset(value, 'past', 'short of', 'level with')} your guide hand`,
-      aim: 'a gap of half a ball or more',
+      aim: 'a gap of four fingers or more',
       praise: 'your guide hand let go in time',
       low: {
-        good: 0.06,
+        good: 0.04,
         fault: 0,
         name: 'two_hand_push',
         verdict: (too) => `your guide hand pushed ${too} much`,

@@ -1,4 +1,5 @@
 import { hipAngle } from '../body/angles.ts';
+import { between } from '../body/geometry.ts';
 import { around, lowest, meanOver } from '../body/signal.ts';
 import { degrees, offset } from '../coaching/amounts.ts';
 import { fromSide, sightOf } from '../scoring/sight.ts';
@@ -35,16 +36,16 @@ export const hipAlignment: Rule = {
       saw: (value) => `your hips bent to ${degrees(value)} in the dip (180° is straight)`,
       praise: 'your hips loaded well',
       low: {
-        good: 120,
-        fault: 100,
+        good: 110,
+        fault: 90,
         name: 'folded_hips',
         verdict: (too) => `you folded ${too} far over`,
         cure: 'Keep your chest up, as if showing the rim the front of your shirt.',
         drill: REACH_FOR_THE_CEILING,
       },
       high: {
-        good: 155,
-        fault: 170,
+        good: 160,
+        fault: 175,
         name: 'no_hip_hinge',
         verdict: (too) => `your hips stayed ${too} straight`,
         cure: 'Push your hips back as your knees bend, like sitting on a high stool.',
@@ -77,15 +78,17 @@ export const hipAlignment: Rule = {
       },
     },
     {
-      label: 'Hips ahead of the ankles at release',
+      label: 'Hips ahead of the feet at release',
       unit: 'stature',
       read: (shot) => ({
-        value: meanOver((t) => shot.middle.hip.at(t).x - shot.middle.ankle.at(t).x, RELEASE),
+        value: meanOver(
+          (t) => shot.middle.hip.at(t).x - between(shot.middle.ankle.at(t), shot.middle.toe.at(t), 0.3).x,
+          RELEASE,
+        ),
         at: 0,
         sight: Math.min(fromSide(shot), sightOf([shot.middle.hip, shot.middle.ankle], RELEASE)),
       }),
-      saw: (value) =>
-        `your hips were ${offset(value, 'ahead of', 'behind', 'right over')} your ankles as the ball left`,
+      saw: (value) => `your hips were ${offset(value, 'ahead of', 'behind', 'right over')} your feet as the ball left`,
       aim: 'hips right over your feet',
       praise: 'your hips stayed over your feet',
       low: {

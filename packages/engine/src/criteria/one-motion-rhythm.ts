@@ -1,5 +1,5 @@
 import { ramp } from '../body/geometry.ts';
-import { firstMoment, highest, lowest, meanOver, type Signal } from '../body/signal.ts';
+import { firstMoment, highest, lowest, meanOver, rateOf } from '../body/signal.ts';
 import { seconds } from '../coaching/amounts.ts';
 import type { Shot } from '../phases/shot.ts';
 import { byTheClock, sightOf } from '../scoring/sight.ts';
@@ -14,7 +14,7 @@ function readPause(shot: Shot): Reading | null {
   const earliest = Math.max(skeleton.span[0], phases.pocket ?? -1.3);
   const lift = firstMoment(phases.set, earliest, (t) => shooting.wrist.at(t).y < middle.shoulder.at(t).y) ?? earliest;
   const rise = [Math.min(lift, -0.1), -0.03] as const;
-  const speed: Signal = (t) => (shooting.wrist.at(t + 0.025).y - shooting.wrist.at(t - 0.025).y) / 0.05;
+  const speed = rateOf((t) => shooting.wrist.at(t).y);
   const fastest = highest(speed, [earliest, 0]).value;
   const paused = meanOver((t) => ramp(speed(t) / fastest, 0.28, 0.12), rise) * (rise[1] - rise[0]);
   return {
@@ -51,8 +51,8 @@ export const oneMotionRhythm: Rule = {
       saw: (value) => `it took ${seconds(value)} from the bottom of your dip to the release`,
       praise: 'your shot flowed in one motion',
       low: {
-        good: 0.2,
-        fault: 0.12,
+        good: 0.16,
+        fault: 0.08,
         name: 'rushed',
         verdict: (too) => `your shot was ${too} rushed`,
         cure: 'Give your legs time to push before the ball goes.',

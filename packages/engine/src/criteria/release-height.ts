@@ -33,12 +33,12 @@ export const releaseHeight: Rule = {
         };
       },
       saw: (value) => `your wrist was ${offset(value - 1, 'above', 'below', 'level with')} your standing height`,
-      aim: 'most of a ball or more above your standing height',
+      aim: 'half a ball or more above your standing height',
       youthAim: 'a wrist at least as high as the top of your head',
       praise: 'you let the ball go high',
       low: {
-        good: 1.1,
-        fault: 0.95,
+        good: 1.07,
+        fault: 0.93,
         youth: { good: 1, fault: 0.85 },
         name: 'low_release',
         verdict: (too) => `you let the ball go ${too} low`,

@@ -2,7 +2,7 @@ import { mix } from '../body/geometry.ts';
 import { around, meanOver } from '../body/signal.ts';
 import { offset } from '../coaching/amounts.ts';
 import type { Shot } from '../phases/shot.ts';
-import { ESTIMATE, fromSide, sightOf } from '../scoring/sight.ts';
+import { ESTIMATE, fromSide, fromTrueSide, sightOf } from '../scoring/sight.ts';
 import type { Reading, Rule } from './rule.ts';
 
 function ballFromEyes({ ball, middle, shooting, phases }: Shot, axis: 'x' | 'y', view: number): Reading {
@@ -37,7 +37,7 @@ export const setPoint: Rule = {
     {
       label: 'Ball above the eyes at the set point',
       unit: 'stature',
-      read: (shot) => ballFromEyes(shot, 'y', 1),
+      read: (shot) => ballFromEyes(shot, 'y', Math.max(ESTIMATE, fromSide(shot))),
       saw: (value) => `as your arm began to push, it was ${offset(value, 'above', 'below', 'level with')} your eyes`,
       aim: 'the ball at your forehead or just above it',
       youthAim: 'the ball anywhere from your shoulder to just above your forehead',
@@ -64,7 +64,7 @@ export const setPoint: Rule = {
     {
       label: 'Ball ahead of the eyes at the set point',
       unit: 'stature',
-      read: (shot) => ballFromEyes(shot, 'x', fromSide(shot)),
+      read: (shot) => ballFromEyes(shot, 'x', fromTrueSide(shot)),
       saw: (value) =>
         `as your arm began to push, it was ${offset(value, 'in front of', 'behind', 'right above')} your eyes`,
       aim: 'the ball just in front of your forehead',

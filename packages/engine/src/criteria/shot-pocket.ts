@@ -2,7 +2,7 @@ import { mix } from '../body/geometry.ts';
 import { around, meanOver } from '../body/signal.ts';
 import { length, offset } from '../coaching/amounts.ts';
 import type { Shot } from '../phases/shot.ts';
-import { ESTIMATE, fromSide, sightOf } from '../scoring/sight.ts';
+import { ESTIMATE, fromTrueSide, sightOf } from '../scoring/sight.ts';
 import type { Reading, Rule } from './rule.ts';
 
 function ballFromHips({ ball, middle, phases }: Shot, axis: 'x' | 'y', view: number): Reading | null {
@@ -64,7 +64,7 @@ export const shotPocket: Rule = {
     {
       label: 'Ball ahead of the hips at its lowest',
       unit: 'stature',
-      read: (shot) => ballFromHips(shot, 'x', fromSide(shot)),
+      read: (shot) => ballFromHips(shot, 'x', fromTrueSide(shot)),
       saw: (value) => `it started ${length(value)} in front of your hips`,
       aim: 'two balls or less, with your elbows near your ribs',
       praise: 'you kept the ball close',

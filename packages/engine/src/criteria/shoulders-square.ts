@@ -1,4 +1,4 @@
-import { asinDegrees, mix, toDegrees } from '../body/geometry.ts';
+import { asinDegrees, toDegrees } from '../body/geometry.ts';
 import { around, meanOver, type Span } from '../body/signal.ts';
 import { degrees } from '../coaching/amounts.ts';
 import type { Shot } from '../phases/shot.ts';
@@ -67,7 +67,7 @@ export const shouldersSquare: Rule = {
         return {
           value: Math.abs(asinDegrees(drop / SHOULDERS)),
           at: 0,
-          sight: Math.min(mix(0, 1, fromFront(shot)), sightOf([shooting.shoulder, guide.shoulder], RELEASE)),
+          sight: Math.min(fromFront(shot), sightOf([shooting.shoulder, guide.shoulder], RELEASE)),
         };
       },
       saw: (value) => `they tilted ${degrees(value)} as the ball left`,

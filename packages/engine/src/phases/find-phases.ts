@@ -22,6 +22,10 @@ export interface ShotPhases {
 }
 
 const LONGEST_RISE_SEC = 1.3;
+const USUAL_DRIVE_SEC = 0.65;
+const USUAL_PUSH_SEC = 0.11;
+/** A jump stays near its top for about this long. A set shot may stay up for longer, which does not count. */
+const TOP_SEC = 0.13;
 const SET_ELBOW = 90;
 /** Hips this near their lowest or highest point count as there: the extreme itself wanders along a flat stretch. */
 const NEAR_BOTTOM = 0.005;
@@ -40,11 +44,13 @@ function lastDip(height: Signal, from: number, earliest: number): { t: number; v
 const startsRising = (height: Signal, dip: number, start: number, speed: number) =>
   dip < start + 0.02 && rateOf(height)(start + 0.03) > speed;
 
-function findSet({ shooting }: Shooter, earliest: number): number {
+function findSet({ shooting, yaw }: Shooter, earliest: number): number {
   const elbow = elbowAngle(shooting);
   const tightest = lowest(elbow, [Math.max(earliest, -0.45), 0]);
   const opening = Math.max(SET_ELBOW, tightest.value + 8);
-  return firstMoment(0, tightest.t, (t) => elbow(t) <= opening) ?? tightest.t;
+  const opens = firstMoment(0, tightest.t, (t) => elbow(t) <= opening) ?? tightest.t;
+  // From the front the elbow bends along the line of sight, so the push is taken to last as long as most do.
+  return mix(opens, Math.max(earliest, -USUAL_PUSH_SEC), ramp(Math.abs(yaw), 35, 60));
 }
 
 function findPocket({ shooting, middle }: Shooter, set: number, earliest: number, start: number): number | null {
@@ -61,26 +67,28 @@ export function findPhases(shooter: Shooter): ShotPhases {
   const hips: Signal = (t) => shooter.middle.hip.at(t).y;
   const ankles: Signal = (t) => shooter.middle.ankle.at(t).y;
 
-  const lateLow = lowest(hips, [Math.max(earliest, -0.7), -0.05]);
-  const dip = lastDip(hips, lateLow.t, earliest);
-  const load = firstMoment(-0.05, dip.t, (t) => hips(t) <= dip.value + NEAR_BOTTOM) ?? dip.t;
+  // Half the feet's height is taken off, so that neither a moving camera nor feet tucked up in a hop make a dip.
+  const crouch: Signal = (t) => hips(t) - ankles(t) / 2;
+  const lateLow = lowest(crouch, [Math.max(start, -USUAL_DRIVE_SEC), -0.05]);
+  const dip = lateLow.t > -USUAL_DRIVE_SEC + 0.02 ? lateLow : lastDip(crouch, lateLow.t, earliest);
+  const load = firstMoment(-0.05, dip.t, (t) => crouch(t) <= dip.value + NEAR_BOTTOM) ?? dip.t;
   const set = findSet(shooter, earliest);
 
   const top = highest(hips, [load, Math.min(end, 0.45)]);
   const jump = ramp(ankles(top.t) - ankles(load), 0.04, 0.09);
   const arrives = firstMoment(load, top.t, (t) => hips(t) >= top.value - NEAR_TOP) ?? top.t;
-  const leaves = firstMoment(top.t, end, (t) => hips(t) < top.value - NEAR_TOP) ?? top.t;
-  const stillRising = top.t > end - 0.02 && rateOf(hips)(end - 0.03) > 0.15;
-  const apex = stillRising ? null : mix(arrives, (arrives + leaves) / 2, jump);
 
-  const down = lowest(ankles, [top.t, Math.min(end, top.t + 0.6)]);
+  const stillRising = top.t > end - 0.02 && rateOf(hips)(end - 0.03) > 0.15;
+  const apex = stillRising ? null : arrives + TOP_SEC / 2;
+
+  const down = lowest(ankles, [top.t, Math.max(top.t, Math.min(end, arrives + 0.55))]);
   const isBackDown = down.value - ankles(load) < 0.04 || down.t < end - 0.05;
   const touches = firstMoment(top.t, down.t, (t) => ankles(t) <= mix(down.value, ankles(top.t), 0.2));
 
   return {
     pocket: findPocket(shooter, set, earliest, start),
     load,
-    loadSeen: !startsRising(hips, dip.t, start, 0.15),
+    loadSeen: !startsRising(crouch, dip.t, start, 0.15),
     set,
     apex,
     land: isBackDown && apex !== null ? (touches ?? down.t) : null,

@@ -25,7 +25,7 @@ export const scoreFloorAt = (sight: number): number => LOWEST_ESTIMATED_SCORE * 
 export function sightOf(joints: Joint[], span: Span): number {
   return Math.min(
     ...joints.flatMap(({ visibility, inPicture }) => [
-      ramp(meanOver(visibility, span), 0.05, 0.5),
+      ramp(meanOver(visibility, span), 0.15, 0.65),
       ramp(meanOver(inPicture, span), 0.4, 0.9),
     ]),
   );
@@ -34,8 +34,14 @@ export function sightOf(joints: Joint[], span: Span): number {
 /** For what happens along the line to the basket. */
 export const fromSide = ({ yaw }: Shooter): number => ramp(Math.abs(yaw), 70, 40);
 
-/** For what happens across it. */
+/** For a part off the body's middle line, whose sideways offset passes for a forward one at an angle. */
+export const fromTrueSide = ({ yaw }: Shooter): number => ramp(Math.abs(yaw), 52, 22);
+
+/** For what happens across the line to the basket. */
 export const fromFront = ({ yaw }: Shooter): number => ramp(Math.abs(yaw), 35, 65);
+
+/** For a sideways offset of a part that is also out in front, which passes for sideways at an angle. */
+export const fromTrueFront = ({ yaw }: Shooter): number => ramp(Math.abs(yaw), 25, 85);
 
 /** For anything in seconds. */
 export const byTheClock = ({ skeleton }: Shooter): number => (skeleton.clock.isReal ? 1 : 0);
