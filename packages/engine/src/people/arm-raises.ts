@@ -23,10 +23,11 @@ export interface ArmRaise {
 }
 
 /** Heights of the higher wrist over the shoulders, in statures. A straight arm overhead reaches about 0.3. */
-const REACH = { raised: 0.13, lowered: 0.05, nearTop: 0.04, full: 0.25 };
+const REACH = { raised: 0.11, lowered: 0.03, nearTop: 0.04, full: 0.21 };
 /** Statures a second. The hand of a slow shot rises about this fast at some point. */
 const SLOWEST_REAL_RISE = 0.9;
 const MAX_SLOWNESS = 8;
+const MIN_POSES_TOGETHER = 3;
 const RISE_LOOK_BACK_SEC = 3;
 
 export function findArmRaises(person: Track, picture: Size): ArmRaise[] {
@@ -48,6 +49,12 @@ export function findArmRaises(person: Track, picture: Size): ArmRaise[] {
     const promise = statureOf([upright[top]!]) * clamp(peak / REACH.full, 0, 1) * (1 + filmed) * (1 + feet);
     return { person, quarterTurns, upright, stature, topSec, slowness, promise };
   });
+}
+
+/** Only two tracks that are in the picture at the same time are surely two people, rather than one lost and found. */
+export function areTwoPeople(a: Track, b: Track): boolean {
+  const moments = new Set(a.map(({ sec }) => sec));
+  return a !== b && b.filter(({ sec }) => moments.has(sec)).length >= MIN_POSES_TOGETHER;
 }
 
 function turnsToUpright(track: Track): QuarterTurns {

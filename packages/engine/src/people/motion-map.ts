@@ -1,5 +1,6 @@
 import type { Crop } from '../models/crop-image.ts';
 import type { Point } from '../observation.ts';
+import { meanOverBox } from '../video/brightness.ts';
 import type { Box, Frame, Size } from '../video/frame.ts';
 import { clamp, median } from './statistics.ts';
 
@@ -13,18 +14,8 @@ const MIN_INTEREST = 0.15;
 
 /** The share of a box's pixels that differ between two frames by more than noise. */
 export function changedShare(before: Frame, after: Frame, box: Box): number {
-  const right = Math.min(after.width, box.x + box.width);
-  const bottom = Math.min(after.height, box.y + box.height);
-  let changed = 0;
-  let samples = 0;
-  for (let y = Math.max(0, Math.round(box.y)); y < bottom; y += SAMPLE_STEP_PX) {
-    for (let x = Math.max(0, Math.round(box.x)); x < right; x += SAMPLE_STEP_PX) {
-      const green = 3 * (y * after.width + x) + 1;
-      if (Math.abs(after.rgb[green]! - before.rgb[green]!) > CHANGED_LEVELS) changed++;
-      samples++;
-    }
-  }
-  return samples === 0 ? 0 : changed / samples;
+  const hasChanged = (green: number) => Number(Math.abs(after.rgb[green]! - before.rgb[green]!) > CHANGED_LEVELS);
+  return meanOverBox(after, box, hasChanged, SAMPLE_STEP_PX);
 }
 
 /** The part of a crop that a standing person, arms included, can fill. */

@@ -1,6 +1,8 @@
 import type { Crop } from '../models/crop-image.ts';
+import { brightnessOf } from '../video/brightness.ts';
 import type { Frame, Size } from '../video/frame.ts';
 import { readFrames, scaledSize, type Clip } from '../video/read-frames.ts';
+import { UnreadableVideoError } from '../video/unreadable-video.ts';
 import { scalePose } from './move-pose.ts';
 import { coveringTiles, MotionMap } from './motion-map.ts';
 import { PeopleTracker, type Track } from './people-tracker.ts';
@@ -20,8 +22,14 @@ const MAX_SWEEPS = 12;
 /** A real person is this clear in at least a few frames; a pattern that fooled the model is not. */
 const REAL_PERSON = { clarity: 0.56, poses: 3 };
 
-/** Everyone in the clip, a few times a second, in pixels of the displayed picture. */
-export async function scanPeople(clip: Clip, effort: Effort, onProgress?: (share: number) => void): Promise<Track[]> {
+export interface Scan {
+  /** Everyone in the clip, a few times a second, in pixels of the displayed picture. */
+  people: Track[];
+  /** Of the brightest frame, from 0 to 1. */
+  brightness: number;
+}
+
+export async function scanPeople(clip: Clip, effort: Effort, onProgress?: (share: number) => void): Promise<Scan> {
   const { model, gapSec, pixels } = EFFORTS[effort];
   const { info, signal } = clip;
   const size = scaledSize(info, Math.min(1, Math.sqrt(pixels / (info.width * info.height))));
@@ -29,16 +37,20 @@ export async function scanPeople(clip: Clip, effort: Effort, onProgress?: (share
   const motion = new MotionMap(size);
   const tilesAt = searchPlan(effort, size, motion, info.durationSec);
 
+  let brightness = 0;
   let previous: Frame | undefined;
   for await (const frame of readFrames(clip, { size, minGapSec: gapSec, hurried: effort === 'quick' })) {
     if (previous) motion.add(previous, frame, tracker.crops);
     await tracker.advance(frame, tilesAt(frame.sec, tracker.seesSomeone));
     previous = frame;
+    brightness = Math.max(brightness, brightnessOf(frame));
     onProgress?.(frame.sec / info.durationSec);
   }
-  return tracker.tracks
+  if (!previous) throw new UnreadableVideoError('damaged');
+  const people = tracker.tracks
     .filter((track) => track.filter(({ clarity }) => clarity >= REAL_PERSON.clarity).length >= REAL_PERSON.poses)
     .map((track) => track.map((pose) => scalePose(pose, info.width / size.width)));
+  return { people, brightness };
 }
 
 /** Where to look for new people: everywhere at first, then where something moves, and more often while nobody is known. */

@@ -1,4 +1,5 @@
 import type { Point } from '../observation.ts';
+import { brightnessOf } from '../video/brightness.ts';
 import type { Box, Frame, Size } from '../video/frame.ts';
 import { readFrames, scaledSize, turnedSize, type Clip } from '../video/read-frames.ts';
 import { withoutRepeats } from '../video/repeated-frames.ts';
@@ -7,7 +8,7 @@ import { bodyBox } from './motion-map.ts';
 import { scalePose } from './move-pose.ts';
 import type { Track } from './people-tracker.ts';
 import { cropAt } from './smooth-crops.ts';
-import { clamp } from './statistics.ts';
+import { clamp, mean } from './statistics.ts';
 
 /** The seconds and the part of the picture around one arm raise. */
 export interface ShotWindow {
@@ -18,15 +19,17 @@ export interface ShotWindow {
   /** A point of the frames times `scale`, plus `shift`, is that point of the upright picture. */
   scale: number;
   shift: Point;
+  /** Around the shooter, from 0 to 1. */
+  brightness: number;
 }
 
 /** Real seconds around the top of the raise: from before the dip until after the landing. */
-const SPAN_SEC = { before: 1.5, after: 1.2 };
+const SPAN_SEC = { before: 1.35, after: 1.3 };
 const FRAMES_PER_SEC = 30;
 /** The pose model sees a person about 200 px tall, so more detail than this only costs time and memory. */
 const MAX_STATURE_PX = 300;
 /** Statures around the hips, with room for the first part of the flight. */
-const ROOM = { sideways: 1.9, above: 2, below: 0.8 };
+const ROOM = { sideways: 2, above: 2, below: 0.8 };
 const MAX_WINDOW_BYTES = 150 * 2 ** 20;
 
 /** One block serves every window in turn, since the garbage collector would let several pile up. */
@@ -69,8 +72,10 @@ async function readWindow(clip: Clip, raise: ArmRaise, block: Uint8Array): Promi
     frames.push(frame);
 
   const scanned = raise.upright.map((pose) => scalePose(pose, zoom, { x: -cut.x, y: -cut.y }));
+  const body = bodyBox(cropAt(scanned, topSec));
   return {
-    frames: withoutRepeats(frames, bodyBox(cropAt(scanned, topSec))),
+    frames: withoutRepeats(frames, body),
+    brightness: mean(frames.map((frame) => brightnessOf(frame, body))),
     scanned,
     scale: 1 / zoom,
     shift: { x: cut.x / zoom, y: cut.y / zoom },

@@ -1,10 +1,10 @@
+import { meanOverBox } from './brightness.ts';
 import type { Box, Frame } from './frame.ts';
 
 const NEIGHBOURS = 3;
 /** A repeat differs from the frame before it only by compression noise: this share of the motion around it, or less. */
 const REPEAT_SHARE = 0.12;
 const NOISE_LEVELS = 6;
-const SAMPLE_STEP_PX = 2;
 
 /**
  * Leaves out the frames that only repeat the one before, as when 24 fps is carried in 30. They would read as the
@@ -21,12 +21,7 @@ export function withoutRepeats(frames: Frame[], box: Box): Frame[] {
 }
 
 function change(before: Frame, after: Frame, box: Box): number {
-  let total = 0;
-  for (let y = Math.max(0, Math.round(box.y)); y < Math.min(after.height, box.y + box.height); y += SAMPLE_STEP_PX) {
-    for (let x = Math.max(0, Math.round(box.x)); x < Math.min(after.width, box.x + box.width); x += SAMPLE_STEP_PX) {
-      const green = 3 * (y * after.width + x) + 1;
-      total += Math.max(0, Math.abs(after.rgb[green]! - before.rgb[green]!) - NOISE_LEVELS);
-    }
-  }
-  return total;
+  return meanOverBox(after, box, (green) =>
+    Math.max(0, Math.abs(after.rgb[green]! - before.rgb[green]!) - NOISE_LEVELS),
+  );
 }

@@ -1,0 +1,70 @@
+import { followBall, type BallFinding, type NoShotReason } from './ball/index.ts';
+import type { BallTrack, Point, ShotObservation } from './observation.ts';
+import type { ArmRaise } from './people/arm-raises.ts';
+import { posesOn } from './people/dense-poses.ts';
+import type { Pose } from './people/estimate-pose.ts';
+import { scalePose } from './people/move-pose.ts';
+import { withShotWindow, type ShotWindow } from './people/shot-window.ts';
+import { turnedSize, type Clip } from './video/read-frames.ts';
+
+type Release = Extract<BallFinding, { released: true }>;
+
+const MIN_POSES = 5;
+
+/** Takes a close look at one arm raise: the shot that it was, or why it was none. */
+export function observeRaise(clip: Clip, raise: ArmRaise): Promise<ShotObservation | NoShotReason> {
+  return withShotWindow(clip, raise, async (window) => {
+    const { poses, finding } = await watch(clip, window);
+    return finding.released ? toObservation(clip, raise, window, poses, finding) : finding.reason;
+  });
+}
+
+/** When a ball left the hand in this raise, or null if none did. */
+export function releaseIn(clip: Clip, raise: ArmRaise): Promise<number | null> {
+  return withShotWindow(clip, raise, async (window) => {
+    const { finding } = await watch(clip, window);
+    return finding.released ? finding.releaseSec : null;
+  });
+}
+
+async function watch({ signal }: Clip, { frames, scanned }: ShotWindow) {
+  const poses = await posesOn(frames, scanned, { model: 'full', signal });
+  const finding: BallFinding =
+    poses.length < MIN_POSES ? { released: false, reason: 'no_ball' } : followBall({ frames, poses });
+  return { poses, finding };
+}
+
+function toObservation({ info }: Clip, raise: ArmRaise, window: ShotWindow, poses: Pose[], release: Release) {
+  const { frames, scale, shift, brightness } = window;
+  const { quarterTurns } = raise;
+  const fps = (frames.length - 1) / (frames.at(-1)!.sec - frames[0]!.sec);
+  return {
+    picture: { ...turnedSize(info, quarterTurns), fps, durationSec: info.durationSec, quarterTurns, brightness },
+    poses: poses.map((pose, index) => {
+      const { sec, landmarks, world } = scalePose(pose, scale, shift);
+      return { sec, landmarks, world, cameraShift: times(release.cameraShifts[index]!, scale) };
+    }),
+    releaseSec: release.releaseSec,
+    ball: ballInPicture(release.ball, window),
+    timeScale: release.timeScale,
+    remarks: [],
+  };
+}
+
+function ballInPicture({ radius, held, flight, launch }: BallTrack, { scale, shift }: ShotWindow): BallTrack {
+  const move = <T extends Point>(point: T): T => ({
+    ...point,
+    x: point.x * scale + shift.x,
+    y: point.y * scale + shift.y,
+  });
+  return {
+    radius: radius * scale,
+    held: held.map(move),
+    flight: flight.map(move),
+    launch: launch && { ...launch, velocity: times(launch.velocity, scale), gravity: launch.gravity * scale },
+  };
+}
+
+function times({ x, y }: Point, scale: number): Point {
+  return { x: x * scale, y: y * scale };
+}

@@ -1,0 +1,92 @@
+import { CLIP_LIMITS, clipFormatProblem, type Retake } from '@shot-analysis/core';
+import type { ShotObservation } from './observation.ts';
+import { observeRaise, releaseIn } from './observe-raise.ts';
+import { areTwoPeople, findArmRaises, type ArmRaise } from './people/arm-raises.ts';
+import { scanPeople, type Effort } from './people/scan-people.ts';
+import { RETAKES, type RetakeCause } from './retakes.ts';
+import { probeVideo } from './video/probe-video.ts';
+import type { Clip } from './video/read-frames.ts';
+import { UnreadableVideoError } from './video/unreadable-video.ts';
+
+export interface ObserveOptions {
+  signal?: AbortSignal;
+  /** Called with the share of the work that is done, from 0 to 1. It never goes back. */
+  onProgress?: (share: number) => void;
+}
+
+export type Observed = { status: 'observed'; observation: ShotObservation } | ({ status: 'failed' } & Retake);
+
+const LENGTH_SEC = { least: 0.5, most: 60 };
+const MAX_RAISES = 8;
+/** Someone this much smaller than the nearest player with an arm up is on another court. */
+const BACKGROUND_STATURE_SHARE = 0.4;
+const SAME_SHOT_SEC = 1;
+const DARK = 0.12;
+/** Where each stage ends, as a share of the work. */
+const PROGRESS = { quick: [0, 0.4], thorough: [0.45, 0.6], measured: 0.9 } as const;
+
+/** Everything that reads pixels: finds the one shot in a file and reports what was seen of it. */
+export async function observeShot(path: string, { signal, onProgress }: ObserveOptions = {}): Promise<Observed> {
+  try {
+    const clip = await openClip(path, signal);
+    const quick = await search(clip, 'quick', onProgress);
+    const found =
+      typeof quick === 'string' && quick !== 'two_shooters' ? await search(clip, 'thorough', onProgress) : quick;
+    return typeof found === 'string'
+      ? { status: 'failed', ...RETAKES[found] }
+      : { status: 'observed', observation: found };
+  } catch (error) {
+    if (!(error instanceof UnreadableVideoError)) throw error;
+    return { status: 'failed', errorCode: 'unreadable_video', message: error.message };
+  }
+}
+
+async function openClip(path: string, signal?: AbortSignal): Promise<Clip> {
+  const info = await probeVideo(path, { signal });
+  if (info.durationSec < LENGTH_SEC.least - 1 / info.fps) throw new UnreadableVideoError('too_short');
+  if (info.durationSec > LENGTH_SEC.most + CLIP_LIMITS.serverSlackSec) throw new UnreadableVideoError('too_long');
+  if (clipFormatProblem(info)) throw new UnreadableVideoError('too_large');
+  return { path, info, signal };
+}
+
+async function search(clip: Clip, effort: Effort, onProgress?: (share: number) => void) {
+  const [from, to] = PROGRESS[effort];
+  const { people, brightness } = await scanPeople(clip, effort, (share) => onProgress?.(from + share * (to - from)));
+  if (people.length === 0) return brightness < DARK ? 'too_dark' : 'nobody';
+
+  const raises = inTheForeground(people.flatMap((person) => findArmRaises(person, clip.info)));
+  let cause: RetakeCause | undefined;
+  for (const [index, raise] of raises.entries()) {
+    const observation = await observeRaise(clip, raise);
+    if (typeof observation !== 'string') {
+      onProgress?.(PROGRESS.measured);
+      return checkOtherRaises(clip, raise, observation, raises.slice(index + 1));
+    }
+    cause ??= observation;
+  }
+  return cause ?? 'no_raise';
+}
+
+/** The raises worth a close look, the clearest first. */
+function inTheForeground(raises: ArmRaise[]): ArmRaise[] {
+  const nearest = Math.max(...raises.map(({ stature }) => stature));
+  return raises
+    .filter(({ stature }) => stature >= BACKGROUND_STATURE_SHARE * nearest)
+    .sort((a, b) => b.promise - a.promise)
+    .slice(0, MAX_RAISES);
+}
+
+/** A second person's shot fails the clip. A second shot by the same player only earns a remark. */
+async function checkOtherRaises(clip: Clip, scored: ArmRaise, observation: ShotObservation, others: ArmRaise[]) {
+  for (const raise of others.filter((other) => areTwoPeople(other.person, scored.person))) {
+    if ((await releaseIn(clip, raise)) !== null) return 'two_shooters';
+  }
+  const isAnotherMoment = (sec: number) => Math.abs(sec - observation.releaseSec) > SAME_SHOT_SEC * scored.slowness;
+  for (const raise of others.filter((other) => !areTwoPeople(other.person, scored.person))) {
+    const releaseSec = isAnotherMoment(raise.topSec) ? await releaseIn(clip, raise) : null;
+    if (releaseSec === null || !isAnotherMoment(releaseSec)) continue;
+    const remark = `This clip has more than one shot. We scored the clearest, at ${observation.releaseSec.toFixed(1)} s.`;
+    return { ...observation, remarks: [...observation.remarks, remark] };
+  }
+  return observation;
+}
