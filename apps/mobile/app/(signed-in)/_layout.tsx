@@ -1,14 +1,8 @@
 import { Stack } from 'expo-router';
-import { SignedInServices } from '@/components/signed-in-services';
 
 /** A screen opened by a link still has the tabs beneath it to go back to. */
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function SignedInLayout() {
-  return (
-    <>
-      <Stack screenOptions={{ headerShown: false }} />
-      <SignedInServices />
-    </>
-  );
+  return <Stack screenOptions={{ headerShown: false }} />;
 }

@@ -8,15 +8,28 @@ import { useColors } from '@/hooks/use-theme';
 import { IconButton } from './button';
 import { Field, useFieldStyles, type FieldProps } from './field';
 import { SheetInput } from './sheet-input';
+import { Text } from './text';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style' | 'secureTextEntry'> {
   /** Hides what is typed, with an eye to show it. */
   password?: boolean;
   hideLabel?: boolean;
+  /** Shown inside the field, after the number. */
+  unit?: string;
   ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, hint, error, password, hideLabel, onFocus, onBlur, ...props }: TextFieldProps) {
+export function TextField({
+  label,
+  hint,
+  error,
+  password,
+  hideLabel,
+  unit,
+  onFocus,
+  onBlur,
+  ...props
+}: TextFieldProps) {
   const colors = useColors();
   const frame = useFieldStyles();
   const [focused, setFocused] = useState(false);
@@ -44,6 +57,11 @@ export function TextField({ label, hint, error, password, hideLabel, onFocus, on
           }}
           style={[styles.input, props.multiline && styles.multiline, { color: colors.ink }]}
         />
+        {unit ? (
+          <Text tone="muted" style={styles.unit}>
+            {unit}
+          </Text>
+        ) : null}
         {password && (
           <IconButton
             icon={revealed ? 'eye-off-outline' : 'eye-outline'}
@@ -99,5 +117,6 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   multiline: { minHeight: 100, textAlignVertical: 'top' },
+  unit: { marginRight: SPACE.lg },
   eye: { marginRight: SPACE.xs },
 });

@@ -1,0 +1,40 @@
+import { passwordChangeSchema } from '@shot-analysis/core';
+import { AccountFormScreen } from '@/components/account/account-form-screen';
+import { FormField } from '@/components/ui';
+import { useZodForm } from '@/hooks/use-form';
+import { changePassword } from '@/services/session';
+import { notify } from '@/store/notice';
+import { goBack } from '@/utils/navigation';
+
+export default function PasswordScreen() {
+  const form = useZodForm(passwordChangeSchema, { currentPassword: '', newPassword: '' });
+  const save = form.submit(async (change) => {
+    await changePassword(change);
+    notify('Password changed');
+    goBack();
+  });
+
+  return (
+    <AccountFormScreen title="Change password" form={form} button={{ label: 'Save', onPress: save }}>
+      <FormField
+        control={form.control}
+        name="currentPassword"
+        label="Current password"
+        password
+        autoComplete="current-password"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('newPassword')}
+      />
+      <FormField
+        control={form.control}
+        name="newPassword"
+        label="New password"
+        hint="8 characters or more. Your other devices will be signed out."
+        password
+        autoComplete="new-password"
+        onSubmitEditing={save}
+      />
+    </AccountFormScreen>
+  );
+}
