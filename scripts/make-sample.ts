@@ -1,6 +1,8 @@
-// Draws the app's sample clip: a good shooter who barely bends the knees, shoots flat and drops the arm early.
-import { mkdir } from 'node:fs/promises';
+// Draws the app's sample clip and scores it: a good shooter who barely bends the knees, shoots flat and drops the arm early.
+import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { scoredShotSchema } from '@shot-analysis/core';
+import { analyzeClip } from '@shot-analysis/engine';
 import { renderClip, type DrawnOptions } from '../packages/engine/test-support/drawn-shooter/index.ts';
 
 const SAMPLE: DrawnOptions = {
@@ -10,5 +12,11 @@ const SAMPLE: DrawnOptions = {
 };
 
 const folder = join(import.meta.dirname, '../apps/mobile/assets/sample');
+const clip = join(folder, 'shot.mp4');
 await mkdir(folder, { recursive: true });
-await renderClip(SAMPLE, join(folder, 'shot.mp4'), ['-preset', 'slow', '-crf', '20', '-g', '60']);
+await renderClip(SAMPLE, clip, ['-preset', 'slow', '-crf', '20', '-g', '60']);
+
+const outcome = await analyzeClip(clip);
+if (outcome.status === 'failed') throw new Error(`The sample was sent back: ${outcome.message}`);
+await writeFile(join(folder, 'result.json'), `${JSON.stringify(scoredShotSchema.parse(outcome))}\n`);
+console.log(`The sample scores ${outcome.overallScore}. Top fixes: ${outcome.topFixes.join(', ')}.`);
