@@ -113,7 +113,7 @@ CREATE TABLE "entitlements" (
 	"token_balance" integer DEFAULT 0 NOT NULL,
 	"player_until" timestamp (3) with time zone,
 	"pro_until" timestamp (3) with time zone,
-	"renews" boolean DEFAULT false NOT NULL,
+	"renewal" text DEFAULT 'none' NOT NULL,
 	"held_periods" jsonb,
 	CONSTRAINT "token_balance_not_negative" CHECK (token_balance >= 0)
 );
