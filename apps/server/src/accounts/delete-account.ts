@@ -1,4 +1,6 @@
 import { eq } from 'drizzle-orm';
+import { eraseAnalysesOf } from '../analyses/delete-analyses.ts';
+import { closeAccountCredits } from '../credits/close-account.ts';
 import { transact } from '../platform/database.ts';
 import type { Services } from '../platform/services.ts';
 import { removeLooseFiles } from '../platform/stored-files.ts';
@@ -12,6 +14,8 @@ export async function deleteAccount(services: Services, user: UserRow, password:
   await confirmPassword(services, user, password, 'password');
   await transact(services.db, async (tx) => {
     await lockUser(tx, user.id);
+    await closeAccountCredits(tx, user.id, services.clock.now());
+    await eraseAnalysesOf(tx, user.id);
     await leaveAllTeams(tx, user.id, services.clock.now());
     await endAllSessions(tx, user.id);
     // Every other record of theirs goes with this row.

@@ -1,5 +1,6 @@
 import { BIRTH_YEAR_MESSAGE, isPlausibleBirthYear, type ProfileChange, type User } from '@shot-analysis/core';
 import { eq } from 'drizzle-orm';
+import { holdQuotaPeriods } from '../credits/entitlements.ts';
 import { invalidField } from '../http/api-error.ts';
 import { transact } from '../platform/database.ts';
 import type { Services } from '../platform/services.ts';
@@ -17,6 +18,7 @@ export async function changeProfile({ db, clock }: Services, userId: string, cha
   }
   return transact(db, async (tx) => {
     const user = await lockUser(tx, userId);
+    if (change.timezone) await holdQuotaPeriods(tx, user, change.timezone, now);
     if (Object.keys(change).length > 0) await tx.update(users).set(change).where(eq(users.id, userId));
     return toUser({ ...user, ...change });
   });

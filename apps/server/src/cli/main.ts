@@ -3,7 +3,10 @@ import { OperatorError } from '../platform/operator-error.ts';
 
 /** Only the command that was asked for is loaded: `analyze` has no use for the server's libraries. */
 const COMMANDS: Record<string, () => Promise<Command>> = {
+  serve: async () => (await import('./serve.ts')).serveCommand,
+  worker: async () => (await import('./worker.ts')).workerCommand,
   analyze: async () => (await import('./analyze.ts')).analyzeCommand,
+  grant: async () => (await import('./grant.ts')).grantCommand,
   'reset-password': async () => (await import('./reset-password.ts')).resetPasswordCommand,
 };
 

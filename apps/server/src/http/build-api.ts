@@ -3,7 +3,11 @@ import helmet from '@fastify/helmet';
 import Fastify, { type FastifyBaseLogger } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { accountRoutes } from '../accounts/routes.ts';
+import { mediaRoutes } from '../analyses/media-routes.ts';
+import { analysisRoutes } from '../analyses/routes.ts';
+import { uploadRoutes } from '../analyses/upload-routes.ts';
 import { chatRoutes } from '../chat/routes.ts';
+import { creditRoutes } from '../credits/routes.ts';
 import { MINUTE } from '../platform/clock.ts';
 import type { Services } from '../platform/services.ts';
 import { trainingRoutes } from '../training/routes.ts';
@@ -19,11 +23,14 @@ import { addWebApp } from './web-app.ts';
 const SUBJECTS: Routes[] = [
   statusRoutes,
   accountRoutes,
+  analysisRoutes,
+  uploadRoutes,
+  mediaRoutes,
   trainingRoutes,
   teamRoutes,
   scheduleRoutes,
   chatRoutes,
-  // end of subjects
+  creditRoutes,
 ];
 
 export async function buildApi(services: Services, webRoot: string): Promise<Api> {
