@@ -1,10 +1,10 @@
 import { followBall, type BallFinding, type NoShotReason } from './ball/index.ts';
 import type { BallTrack, Point, ShotObservation } from './observation.ts';
 import type { ArmRaise } from './people/arm-raises.ts';
-import { posesOn } from './people/dense-poses.ts';
+import { findPoses, withSharperArms } from './people/dense-poses.ts';
 import type { Pose } from './people/estimate-pose.ts';
 import { scalePose } from './people/move-pose.ts';
-import { withShotWindow, type ShotWindow } from './people/shot-window.ts';
+import { holdsWholeShot, withShotWindow, type ShotWindow } from './people/shot-window.ts';
 import { turnedSize, type Clip } from './video/read-frames.ts';
 
 type Release = Extract<BallFinding, { released: true }>;
@@ -12,11 +12,21 @@ type Release = Extract<BallFinding, { released: true }>;
 const MIN_POSES = 5;
 
 /** Takes a close look at one arm raise: the shot that it was, or why it was none. */
-export function observeRaise(clip: Clip, raise: ArmRaise): Promise<ShotObservation | NoShotReason> {
-  return withShotWindow(clip, raise, async (window) => {
+export async function observeRaise(
+  clip: Clip,
+  raise: ArmRaise,
+  mayMove = true,
+): Promise<ShotObservation | NoShotReason> {
+  const seen = await withShotWindow(clip, raise, async (window) => {
     const { poses, finding } = await watch(clip, window);
-    return finding.released ? toObservation(clip, raise, window, poses, finding) : finding.reason;
+    if (!finding.released) return finding.reason;
+    // The ball knows the moment and the pace better than the scan did, above all in slow motion.
+    const shot = { topSec: finding.releaseSec, slowness: finding.timeScale ? 1 / finding.timeScale : raise.slowness };
+    if (mayMove && !holdsWholeShot(raise, shot, clip.info.durationSec)) return { betterRaise: { ...raise, ...shot } };
+    const sharper = await withSharperArms(window, poses, finding.releaseSec, shot.slowness, clip.signal);
+    return toObservation(clip, raise, window, sharper, finding);
   });
+  return typeof seen === 'object' && 'betterRaise' in seen ? observeRaise(clip, seen.betterRaise, false) : seen;
 }
 
 /** When a ball left the hand in this raise, or null if none did. */
@@ -27,8 +37,9 @@ export function releaseIn(clip: Clip, raise: ArmRaise): Promise<number | null> {
   });
 }
 
-async function watch({ signal }: Clip, { frames, scanned }: ShotWindow) {
-  const poses = await posesOn(frames, scanned, { model: 'full', signal });
+async function watch({ signal }: Clip, window: ShotWindow) {
+  const { frames } = window;
+  const poses = await findPoses(window, signal);
   const finding: BallFinding =
     poses.length < MIN_POSES ? { released: false, reason: 'no_ball' } : followBall({ frames, poses });
   return { poses, finding };

@@ -92,6 +92,6 @@ function refineByHeat(spot: Point, heatmap: Float32Array, landmark: number): Poi
       peak = Math.max(peak, heat);
     }
   }
-  if (peak < MIN_HEAT || process.env.X_HEAT === '0') return { ...spot, heat: peak };
+  if (peak < MIN_HEAT) return { ...spot, heat: peak };
   return { x: sum.x / sum.heat / HEATMAP_PX, y: sum.y / sum.heat / HEATMAP_PX, heat: peak };
 }

@@ -11,7 +11,7 @@ import { cropAt } from './smooth-crops.ts';
 import { clamp, mean } from './statistics.ts';
 
 /** The seconds and the part of the picture around one arm raise. */
-export interface ShotWindow {
+export interface ShotWindow extends Pick<ArmRaise, 'topSec' | 'slowness'> {
   /** Upright and distinct, about 30 to a real second. */
   frames: Frame[];
   /** The scanned poses, in the frames' pixels. */
@@ -25,6 +25,7 @@ export interface ShotWindow {
 
 /** Real seconds around the top of the raise: from before the dip until after the landing. */
 const SPAN_SEC = { before: 1.35, after: 1.3 };
+const NEEDED_SEC = { before: 1, after: 0.8 };
 const FRAMES_PER_SEC = 30;
 /** The pose model sees a person about 200 px tall, so more detail than this only costs time and memory. */
 const MAX_STATURE_PX = 300;
@@ -34,6 +35,28 @@ const MAX_WINDOW_BYTES = 150 * 2 ** 20;
 
 /** One block serves every window in turn, since the garbage collector would let several pile up. */
 const spareBlocks: Uint8Array[] = [];
+
+/** Whether a window around this raise would hold all of a shot, or all that the clip has of it. */
+export function holdsWholeShot(
+  raise: ArmRaise,
+  shot: Pick<ArmRaise, 'topSec' | 'slowness'>,
+  durationSec: number,
+): boolean {
+  const held = spanOf(raise, SPAN_SEC, durationSec);
+  const needed = spanOf(shot, NEEDED_SEC, durationSec);
+  return held.fromSec <= needed.fromSec && held.toSec >= needed.toSec;
+}
+
+function spanOf(
+  { topSec, slowness }: Pick<ArmRaise, 'topSec' | 'slowness'>,
+  reach: typeof SPAN_SEC,
+  durationSec: number,
+) {
+  return {
+    fromSec: Math.max(0, topSec - reach.before * slowness),
+    toSec: Math.min(durationSec, topSec + reach.after * slowness),
+  };
+}
 
 /** Decodes a window and lends it to `use`. The frames' memory is reused afterwards. */
 export async function withShotWindow<T>(clip: Clip, raise: ArmRaise, use: (window: ShotWindow) => Promise<T>) {
@@ -48,10 +71,7 @@ export async function withShotWindow<T>(clip: Clip, raise: ArmRaise, use: (windo
 async function readWindow(clip: Clip, raise: ArmRaise, block: Uint8Array): Promise<ShotWindow> {
   const { info } = clip;
   const { topSec, slowness, quarterTurns } = raise;
-  const span = {
-    fromSec: Math.max(0, topSec - SPAN_SEC.before * slowness),
-    toSec: Math.min(info.durationSec, topSec + SPAN_SEC.after * slowness),
-  };
+  const span = spanOf(raise, SPAN_SEC, info.durationSec);
   const everyNth = Math.max(1, Math.floor((info.fps * slowness) / FRAMES_PER_SEC + 0.4));
   const frameCount = ((span.toSec - span.fromSec) * info.fps) / everyNth + 3;
 
@@ -77,6 +97,8 @@ async function readWindow(clip: Clip, raise: ArmRaise, block: Uint8Array): Promi
     frames: withoutRepeats(frames, body),
     brightness: mean(frames.map((frame) => brightnessOf(frame, body))),
     scanned,
+    topSec,
+    slowness,
     scale: 1 / zoom,
     shift: { x: cut.x / zoom, y: cut.y / zoom },
   };
