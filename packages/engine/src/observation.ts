@@ -52,8 +52,6 @@ export interface PoseFrame {
   world: Point3[];
   /** How far the background has moved in the picture since the first pose; zero for a still camera. */
   cameraShift: Point;
-  /** The hand model's 21 landmarks, on the frames around the release where a hand was clear. */
-  hands?: { left?: Point[]; right?: Point[] };
 }
 
 export interface BallSighting extends Point {

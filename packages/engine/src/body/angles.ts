@@ -1,4 +1,4 @@
-import { jointAngle } from './geometry.ts';
+import { between, jointAngle, minus, turn } from './geometry.ts';
 import type { Limbs, Shooter } from './shooter.ts';
 import type { Signal } from './signal.ts';
 
@@ -6,6 +6,12 @@ export const elbowAngle =
   ({ shoulder, elbow, wrist }: Limbs): Signal =>
   (t) =>
     jointAngle(shoulder.at(t), elbow.at(t), wrist.at(t));
+
+/** Degrees from the line of the forearm to the hand: negative cocked back, positive flexed forward. */
+export const wristAngle =
+  ({ elbow, wrist, index, pinky }: Limbs): Signal =>
+  (t) =>
+    turn(minus(between(index.at(t), pinky.at(t)), wrist.at(t)), minus(wrist.at(t), elbow.at(t)));
 
 /** Both legs, each counted by how well it is seen: steadier than either, and the hidden one hardly matters. */
 function bothLegs({ shooting, guide }: Shooter, read: (limbs: Limbs, t: number) => number): Signal {

@@ -42,8 +42,7 @@ function swapSides(frame: PoseFrame, parts: readonly Part[]): PoseFrame {
     parts.flatMap((part) => SIDES.map((side) => [PARTS[part][side], PARTS[part][otherSide(side)]] as const)),
   );
   const swap = <T>(points: T[]) => points.map((point, index) => points[twins.get(index) ?? index] ?? point);
-  const hands = parts === ARM && frame.hands ? { left: frame.hands.right, right: frame.hands.left } : frame.hands;
-  return { ...frame, landmarks: swap(frame.landmarks), world: swap(frame.world), hands };
+  return { ...frame, landmarks: swap(frame.landmarks), world: swap(frame.world) };
 }
 
 /** Undoes the frames in which the model took left for right. Arms, legs and trunk can each swap on their own. */

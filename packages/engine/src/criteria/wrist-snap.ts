@@ -1,6 +1,6 @@
-import { mix } from '../body/geometry.ts';
+import { wristAngle } from '../body/angles.ts';
 import { meanOver, type Span } from '../body/signal.ts';
-import { wristAngle } from '../body/wrist-angle.ts';
+
 import { degrees } from '../coaching/amounts.ts';
 import type { Shot } from '../phases/shot.ts';
 import { ESTIMATE, fromSide, sightOf } from '../scoring/sight.ts';
@@ -9,12 +9,11 @@ import type { Reading, Rule } from './rule.ts';
 const FINISH: Span = [0.08, 0.25];
 
 function wristOver(shot: Shot, span: Span): Reading {
-  const wrist = wristAngle(shot);
-  const sighted = meanOver((t) => wrist(t).sighted, span);
+  const { shooting } = shot;
   return {
-    value: meanOver((t) => wrist(t).angle, span),
+    value: meanOver(wristAngle(shooting), span),
     at: (span[0] + span[1]) / 2,
-    sight: Math.min(mix(0.3, 1, sighted), fromSide(shot), sightOf([shot.shooting.wrist, shot.shooting.index], span)),
+    sight: Math.min(ESTIMATE, fromSide(shot), sightOf([shooting.wrist, shooting.index], span)),
   };
 }
 

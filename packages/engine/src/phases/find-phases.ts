@@ -23,7 +23,9 @@ export interface ShotPhases {
 
 const LONGEST_RISE_SEC = 1.3;
 const USUAL_DRIVE_SEC = 0.65;
+const SHORTEST_PUSH_SEC = 0.04;
 const USUAL_PUSH_SEC = 0.11;
+const LONGEST_PUSH_SEC = 0.25;
 /** A jump stays near its top for about this long. A set shot may stay up for longer, which does not count. */
 const TOP_SEC = 0.13;
 const SET_ELBOW = 90;
@@ -46,9 +48,9 @@ const startsRising = (height: Signal, dip: number, start: number, speed: number)
 
 function findSet({ shooting, yaw }: Shooter, earliest: number): number {
   const elbow = elbowAngle(shooting);
-  const tightest = lowest(elbow, [Math.max(earliest, -0.45), 0]);
+  const tightest = lowest(elbow, [Math.max(earliest, -LONGEST_PUSH_SEC), -SHORTEST_PUSH_SEC]);
   const opening = Math.max(SET_ELBOW, tightest.value + 8);
-  const opens = firstMoment(0, tightest.t, (t) => elbow(t) <= opening) ?? tightest.t;
+  const opens = firstMoment(-SHORTEST_PUSH_SEC, tightest.t, (t) => elbow(t) <= opening) ?? tightest.t;
   // From the front the elbow bends along the line of sight, so the push is taken to last as long as most do.
   return mix(opens, Math.max(earliest, -USUAL_PUSH_SEC), ramp(Math.abs(yaw), 35, 60));
 }

@@ -40,7 +40,7 @@ export function perform(form: Form, build: Build, { action, dribbles }: Pick<Sce
   return { at, build, physique, moments, flight: arms.flight };
 }
 
-/** The hand model's 21 points: the wrist, then four along the thumb and along each finger. */
+/** A hand's 21 points: the wrist, then four along the thumb and along each finger. */
 export function handPoints({ hand }: Arm): Vector[] {
   const digit = (points: Vector[]) =>
     points.map(([x, y, z]) => hand(x * HAND_LENGTH, y * HAND_LENGTH, z * HAND_LENGTH));

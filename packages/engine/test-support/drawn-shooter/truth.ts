@@ -1,6 +1,6 @@
 import type { BallSighting, Point, PoseFrame, ShotObservation } from '../../src/observation.ts';
 import { cameraFor } from './camera.ts';
-import { handPoints, perform, posePoints } from './figure.ts';
+import { perform, posePoints } from './figure.ts';
 import { withDefaults, type DrawnOptions, type Settings } from './options.ts';
 import { add, angleAt, minus, times, type Vector } from './vector.ts';
 
@@ -27,7 +27,6 @@ export interface Truth {
 
 /** In real seconds from the release. */
 const OBSERVED = { from: -1.5, to: 1.2 };
-const HAND_SEEN_SEC = 0.35;
 
 const sideOn = ([x, y]: Vector): Vector => [x, y, 0];
 
@@ -63,7 +62,7 @@ export function drawShot(options: DrawnOptions = {}): { truth: Truth; observatio
         return { x, y, z };
       }),
       cameraShift: { x: shift.x - firstShift.x, y: shift.y - firstShift.y },
-      ...(Math.abs(realSec(sec)) <= HAND_SEEN_SEC && { hands: { [build.hand]: handPoints(arm).map(seen) } }),
+
       ball: ball && inPicture(ball) ? ball : null,
       kneeDeg: angleAt(leg.knee, leg.hip, leg.ankle),
       hipDeg: angleAt(sideOn(leg.hip), sideOn(figure.chest(0, 0, 0)), sideOn(leg.knee)),
@@ -95,13 +94,7 @@ export function drawShot(options: DrawnOptions = {}): { truth: Truth; observatio
     },
     observation: {
       picture: { width, height, fps, durationSec: scene.durationSec, quarterTurns: 0, brightness: 0.6 * light },
-      poses: observed.map(({ sec, landmarks, world, cameraShift, hands }) => ({
-        sec,
-        landmarks,
-        world,
-        cameraShift,
-        ...(hands && { hands }),
-      })),
+      poses: observed.map(({ sec, landmarks, world, cameraShift }) => ({ sec, landmarks, world, cameraShift })),
       releaseSec: scene.releaseSec,
       ball: {
         radius: shooter.physique.ballRadius * start.scale,
