@@ -1,10 +1,14 @@
 import { AccountWorker } from '@/components/account/account-worker';
+import { TrainingHost } from '@/components/training/training-host';
+import { TeamWorker } from '@/components/teams/team-worker';
 
 /** Background workers and app-wide sheets. They are mounted for as long as one user is signed in. */
 export function SignedInServices() {
   return (
     <>
       <AccountWorker />
+      <TrainingHost />
+      <TeamWorker />
     </>
   );
 }
