@@ -1,4 +1,5 @@
 import { AccountWorker } from '@/components/account/account-worker';
+import { PurchaseWorker } from '@/components/shop/purchase-worker';
 import { TrainingHost } from '@/components/training/training-host';
 import { TeamWorker } from '@/components/teams/team-worker';
 
@@ -7,6 +8,7 @@ export function SignedInServices() {
   return (
     <>
       <AccountWorker />
+      <PurchaseWorker />
       <TrainingHost />
       <TeamWorker />
     </>

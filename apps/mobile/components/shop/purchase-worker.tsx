@@ -1,0 +1,6 @@
+import { usePurchaseDelivery } from '@/hooks/use-purchase-queue';
+
+export function PurchaseWorker() {
+  usePurchaseDelivery();
+  return null;
+}
