@@ -5,7 +5,7 @@ import { queryClient } from '@/services/query-client';
 import { rememberUser } from '@/services/session';
 import { deviceTimeZone } from '@/utils/time-zone';
 
-const PROFILE_QUERY = ['me', 'profile'];
+const PROFILE_QUERY = ['profile-sync'];
 
 export function useServerInfo() {
   return useQuery({ queryKey: ['info'], queryFn: () => api.get<ServerInfo>('/info', undefined, { guest: true }) });
@@ -17,19 +17,19 @@ export async function saveProfile(change: ProfileChange): Promise<void> {
   await rememberUser(user);
 }
 
-async function fetchProfile({ signal }: { signal: AbortSignal }): Promise<User> {
-  let user = await api.get<User>('/me', undefined, { signal });
+async function syncProfile({ signal }: { signal: AbortSignal }): Promise<null> {
+  const user = await api.get<User>('/me', undefined, { signal });
+  await rememberUser(user);
   const timezone = deviceTimeZone();
   if (user.timezone !== timezone) {
-    user = await api.patch<User>('/me', { timezone }, { signal });
+    await rememberUser(await api.patch<User>('/me', { timezone }, { signal }));
     // Weeks and months have moved with the zone.
-    void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey.join() !== PROFILE_QUERY.join() });
+    void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== PROFILE_QUERY[0] });
   }
-  await rememberUser(user);
-  return user;
+  return null;
 }
 
 /** Renews the stored user, and keeps their time zone in step with the device, at each start, return and reconnection. */
 export function useProfileSync(): void {
-  useQuery({ queryKey: PROFILE_QUERY, queryFn: fetchProfile, meta: { persist: false } });
+  useQuery({ queryKey: PROFILE_QUERY, queryFn: syncProfile, meta: { persist: false } });
 }

@@ -1,9 +1,9 @@
-import { userSchema, type PasswordChange, type SignIn, type TokenPair, type User } from '@shot-analysis/core';
+import type { PasswordChange, SignIn, TokenPair, User } from '@shot-analysis/core';
 import { dismissNotice } from '@/store/notice';
 import { useSession } from '@/store/session';
 import { deviceTimeZone } from '@/utils/time-zone';
 import { clearAccountData } from './account-data';
-import { api } from './api';
+import { api, ApiError } from './api';
 import { tokenStore } from './api/token-store';
 import { subjectOf } from './api/tokens';
 import { closeCache, openCache } from './query-client';
@@ -32,12 +32,18 @@ export async function restoreSession(): Promise<void> {
   const stored = await userStorage({ authSubject }).getItem(PROFILE_KEY);
   // An iPhone's keychain outlives the app, and a fresh install should start signed out.
   if (!stored) return tokenStore.save(null);
-  await enter(userSchema.parse(JSON.parse(stored)));
+  await enter(JSON.parse(stored) as User);
 }
 
 export async function authenticate(call: 'signup' | 'signin', credentials: SignIn): Promise<void> {
-  const body = { ...credentials, timezone: deviceTimeZone() };
-  await tokenStore.save(await api.post<TokenPair>(`/auth/${call}`, body, { guest: true }));
+  const send = (timezone?: string) =>
+    api.post<TokenPair>(`/auth/${call}`, { ...credentials, timezone }, { guest: true });
+  const tokens = await send(deviceTimeZone()).catch((error: unknown) => {
+    // A zone that the server does not know must not lock anyone out.
+    if (error instanceof ApiError && error.field === 'timezone') return send();
+    throw error;
+  });
+  await tokenStore.save(tokens);
   const user = await api.get<User>('/me');
   reopenUserStorage(user);
   await rememberUser(user);

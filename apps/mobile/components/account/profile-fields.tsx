@@ -13,7 +13,7 @@ const HANDS = [
   { value: 'right', label: 'Right' },
 ] as const;
 const LEVEL_OPTIONS = LEVELS.map((level) => ({ value: level, label: LEVEL_LABELS[level] }));
-const HEIGHT_HINT = 'Turns measurements into lengths. It changes no score.';
+const HEIGHT_HINT = 'Lets results show real lengths. It changes no score.';
 
 export function useProfileForm() {
   const user = useUser();
@@ -54,7 +54,14 @@ export function GameFields({ form }: FieldsProps) {
         control={form.control}
         name="level"
         render={({ field: { value, onChange }, fieldState: { error } }) => (
-          <ToggleGroup label="Level" options={LEVEL_OPTIONS} value={value} onChange={onChange} error={error?.message} />
+          <ToggleGroup
+            label="Level"
+            columns={3}
+            options={LEVEL_OPTIONS}
+            value={value}
+            onChange={onChange}
+            error={error?.message}
+          />
         )}
       />
     </>
@@ -76,7 +83,8 @@ export function BodyFields({ form: { control, formState } }: FieldsProps) {
         <FormField
           control={control}
           name="heightCm"
-          label="Height in cm (optional)"
+          label="Height (optional)"
+          unit="cm"
           hint={HEIGHT_HINT}
           inputMode="numeric"
         />

@@ -52,6 +52,6 @@ export const useFieldStyles = themedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.outline,
   },
-  focused: { borderColor: colors.ink, boxShadow: `0 0 0 1px ${colors.ink}` },
+  focused: { borderColor: colors.ink, boxShadow: `0 0 0 1px ${colors.outline}` },
   invalid: { borderColor: colors.red },
 }));

@@ -42,7 +42,7 @@ export function TextField({
         <Input
           aria-label={label}
           aria-invalid={Boolean(error)}
-          accessibilityHint={error ?? hint}
+          accessibilityHint={error ?? hint ?? unit}
           placeholderTextColor={colors.muted}
           maxFontSizeMultiplier={2}
           {...(password && { secureTextEntry: !revealed, autoCapitalize: 'none', autoCorrect: false })}

@@ -42,6 +42,8 @@ interface ToggleGroupProps<Value> {
   value: Value | null | undefined;
   onChange: (value: Value) => void;
   busyValue?: Value;
+  /** At most this many to a row, where wrapping by itself would leave one alone. */
+  columns?: number;
   disabled?: boolean;
   hint?: string;
   error?: string;
@@ -49,7 +51,7 @@ interface ToggleGroupProps<Value> {
 
 /** One choice among a few. The toggles share the width, and wrap when they do not fit. */
 export function ToggleGroup<Value extends string | number>(props: ToggleGroupProps<Value>) {
-  const { label, hideLabel, options, value, onChange, busyValue, disabled, hint, error } = props;
+  const { label, hideLabel, options, value, onChange, busyValue, columns, disabled, hint, error } = props;
   return (
     <Field label={hideLabel ? undefined : label} hint={hint} error={error}>
       <View role="radiogroup" aria-label={label} style={styles.group}>
@@ -63,7 +65,7 @@ export function ToggleGroup<Value extends string | number>(props: ToggleGroupPro
             busy={option.value === busyValue}
             disabled={disabled || option.disabled}
             onPress={() => onChange(option.value)}
-            style={styles.toggle}
+            style={[styles.toggle, columns !== undefined && { minWidth: `${100 / (columns + 1)}%` }]}
           />
         ))}
       </View>

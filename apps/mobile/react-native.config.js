@@ -1,0 +1,9 @@
+const firebaseFiles = require('./firebase-files');
+
+const unlinked = { platforms: { ios: null, android: null } };
+
+module.exports = {
+  dependencies: firebaseFiles
+    ? {}
+    : { '@react-native-firebase/app': unlinked, '@react-native-firebase/crashlytics': unlinked },
+};
