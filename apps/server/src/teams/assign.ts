@@ -6,7 +6,6 @@ import { ApiError } from '../http/api-error.ts';
 import type { Transaction } from '../platform/database.ts';
 import type { Services } from '../platform/services.ts';
 import { actOnTeam, type Member } from './access.ts';
-import { announceTeamChange } from './announce.ts';
 import { readTeam } from './read-teams.ts';
 import { assignments } from './tables.ts';
 
@@ -16,7 +15,6 @@ export function assignAnalyses({ db, clock }: Services, coach: Member, assignmen
   return actOnTeam(db, coach, 'coach', async (tx) => {
     if (await recordIfNew(tx, teamId, assignment)) {
       await assignCredits(tx, { teamId, coachId, userIds, count, now: clock.now() });
-      await announceTeamChange(tx, teamId);
     }
     return readTeam(tx, coach);
   });
@@ -32,7 +30,7 @@ async function recordIfNew(tx: Transaction, teamId: string, { clientId, userIds,
     .where(and(eq(assignments.teamId, teamId), eq(assignments.clientId, clientId)));
   if (!earlier) await tx.insert(assignments).values({ teamId, clientId, requestHash });
   else if (earlier.requestHash !== requestHash) {
-    throw new ApiError(409, 'client_id_reused', 'That client id belongs to another assignment. Nothing was assigned.');
+    throw new ApiError(409, 'client_id_reused', 'Your earlier try went through, so nothing more was assigned.');
   }
   return !earlier;
 }

@@ -1,12 +1,9 @@
 import {
   assignmentSchema,
   joinTeamSchema,
-  leaderboardQuerySchema,
-  leaderboardRowSchema,
   memberParamsSchema,
   newTeamSchema,
   pageSchema,
-  rankMembers,
   teamMemberSchema,
   teamParamsSchema as params,
   teamSchema,
@@ -80,21 +77,14 @@ export const teamRoutes: Routes = (api, services) => {
 
   api.get(
     '/teams/:id/members',
-    { schema: { summary: 'The roster', params, response: { 200: pageSchema(teamMemberSchema) } } },
-    async (request) => onePage(await readRoster(services, callerOf(request))),
-  );
-
-  api.get(
-    '/teams/:id/leaderboard',
     {
       schema: {
-        summary: 'Members ranked over the last 30 days',
+        summary: "The roster, with each member's scores over 30 days",
         params,
-        querystring: leaderboardQuerySchema,
-        response: { 200: pageSchema(leaderboardRowSchema) },
+        response: { 200: pageSchema(teamMemberSchema) },
       },
     },
-    async (request) => onePage(rankMembers(await readRoster(services, callerOf(request)), request.query.by)),
+    async (request) => onePage(await readRoster(services, callerOf(request))),
   );
 
   api.post(

@@ -53,8 +53,3 @@ export interface ServerSocketEvents {
   /** The roster, a role or a balance changed. It is also the last thing that a leaver hears. */
   'team.changed': (team: { teamId: string }) => void;
 }
-
-/** A thread, newest first, with `arrived` in its place and no message twice. */
-export function withMessage(thread: readonly ChatMessage[], arrived: ChatMessage): ChatMessage[] {
-  return [arrived, ...thread.filter(({ id }) => id !== arrived.id)].sort((a, b) => b.seq - a.seq);
-}

@@ -22,18 +22,14 @@ export const teamMemberSchema = standingSchema.extend({
 });
 export type TeamMember = z.infer<typeof teamMemberSchema>;
 
-export const leaderboardQuerySchema = z.object({
-  by: z.enum(['best', 'improvement'], 'Rank by best or improvement.').default('best'),
-});
-export type Ranking = z.infer<typeof leaderboardQuerySchema>['by'];
+export type Ranking = 'best' | 'improvement';
 
-export const leaderboardRowSchema = z.object({
-  rank: z.int(),
-  userId: z.guid(),
-  displayName: z.string(),
-  value: z.int(),
-});
-export type LeaderboardRow = z.infer<typeof leaderboardRowSchema>;
+export interface LeaderboardRow {
+  rank: number;
+  userId: string;
+  displayName: string;
+  value: number;
+}
 
 /** `scores` are one member's overall scores in the window, oldest first. */
 export function standingOf(scores: readonly number[]): Standing {

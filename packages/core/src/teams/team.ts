@@ -52,3 +52,15 @@ export const assignmentSchema = z.object({
   clientId: typedLine('The client id', 100).optional(),
 });
 export type Assignment = z.infer<typeof assignmentSchema>;
+
+/** The count as it is typed: `1.5` or `1,5` gets the message, never a silent 1 or 15. */
+export const assignmentFormSchema = z.object({
+  userIds: assignmentSchema.shape.userIds,
+  count: z
+    .string()
+    .trim()
+    .normalize('NFKC')
+    .regex(/^\d+$/, COUNT_MESSAGE)
+    .transform(Number)
+    .pipe(assignmentSchema.shape.count),
+});
