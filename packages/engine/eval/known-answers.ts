@@ -13,7 +13,10 @@ export type Observe = (options: DrawnOptions) => Promise<ShotObservation>;
 export const exactLandmarks: Observe = async (options) => drawShot(options).observation;
 
 export async function scoreDrawn(observe: Observe, options: DrawnOptions): Promise<ScoredShot> {
-  const outcome = judgeShot(await observe(options), { bands: options.build?.age === 'child' ? 'youth' : 'adult' });
+  const outcome = judgeShot(await observe(options), {
+    bands: options.build?.age === 'child' ? 'youth' : 'adult',
+    hand: options.build?.hand ?? 'right',
+  });
   if (outcome.status === 'failed') throw new Error(`Sent back as ${outcome.errorCode}: ${outcome.message}`);
   return outcome;
 }

@@ -1,4 +1,5 @@
-import { between, jointAngle, minus, turn } from './geometry.ts';
+import type { Point } from '../observation.ts';
+import { between, jointAngle, minus, mix, ramp, turn } from './geometry.ts';
 import type { Limbs, Shooter } from './shooter.ts';
 import type { Signal } from './signal.ts';
 
@@ -8,21 +9,22 @@ export const elbowAngle =
     jointAngle(shoulder.at(t), elbow.at(t), wrist.at(t));
 
 /** Degrees from the line of the forearm to the hand: negative cocked back, positive flexed forward. */
-export const wristAngle =
-  ({ elbow, wrist, index, pinky }: Limbs): Signal =>
-  (t) =>
-    turn(minus(between(index.at(t), pinky.at(t)), wrist.at(t)), minus(wrist.at(t), elbow.at(t)));
+export const wristFlexion = (elbow: Point, wrist: Point, index: Point, pinky: Point): number =>
+  turn(minus(between(index, pinky), wrist), minus(wrist, elbow));
 
-/** Both legs, each counted by how well it is seen: steadier than either, and the hidden one hardly matters. */
-function bothLegs({ shooting, guide }: Shooter, read: (limbs: Limbs, t: number) => number): Signal {
-  return (t) => {
-    const weight = ({ knee }: Limbs) => 1e-3 + knee.visibility(t) ** 3;
-    return (weight(shooting) * read(shooting, t) + weight(guide) * read(guide, t)) / (weight(shooting) + weight(guide));
-  };
+/** From the side the far leg is half hidden and reads too straight, so it counts only as the camera moves round. */
+function overLegs(
+  { shooting, guide, isShootingSideNear, yaw }: Shooter,
+  read: (leg: Limbs, t: number) => number,
+): Signal {
+  const [near, far] = isShootingSideNear ? [shooting, guide] : [guide, shooting];
+  const farShare = mix(0.15, 0.5, ramp(Math.abs(yaw), 15, 50));
+  return (t) => mix(read(near, t), read(far, t), farShare);
 }
 
+/** The shin is taken to the heel, since the model puts the ankle high and forward, which hides some of the bend. */
 export const kneeAngle = (shooter: Shooter): Signal =>
-  bothLegs(shooter, ({ hip, knee, ankle }, t) => jointAngle(hip.at(t), knee.at(t), ankle.at(t)));
+  overLegs(shooter, ({ hip, knee, heel }, t) => jointAngle(hip.at(t), knee.at(t), heel.at(t)));
 
 export const hipAngle = (shooter: Shooter): Signal =>
-  bothLegs(shooter, ({ shoulder, hip, knee }, t) => jointAngle(shoulder.at(t), hip.at(t), knee.at(t)));
+  overLegs(shooter, ({ shoulder, hip, knee }, t) => jointAngle(shoulder.at(t), hip.at(t), knee.at(t)));

@@ -1,7 +1,7 @@
 import type { Hand, View } from '@shot-analysis/core';
 import type { Point, Point3, ShotObservation } from '../observation.ts';
 import { findRoll } from './camera-roll.ts';
-import { findDirection, findYaw, viewAt } from './camera-view.ts';
+import { findDirection, findYaw, nearSide, viewAt } from './camera-view.ts';
 import { between, mix, ramp, toRadians } from './geometry.ts';
 import { mapParts, otherSide, type Part } from './parts.ts';
 import { findShootingHand } from './shooting-hand.ts';
@@ -29,6 +29,8 @@ export interface Shooter {
   skeleton: Skeleton;
   hand: Hand;
   direction: 1 | -1;
+  /** Whether the camera is on the shooting side. */
+  isShootingSideNear: boolean;
   /** Degrees off the true side: +90 is in front of the shooter, -90 behind. */
   yaw: number;
   view: View;
@@ -59,7 +61,8 @@ export function describeShooter(observation: ShotObservation, statedHand?: Hand)
   const skeleton = buildSkeleton(observation);
   const direction = findDirection(skeleton, observation.ball.launch);
   const hand = findShootingHand(skeleton, direction, statedHand);
-  const yaw = findYaw(skeleton, direction, hand);
+  const isShootingSideNear = hand === nearSide(direction);
+  const yaw = findYaw(skeleton, isShootingSideNear, observation.ball.launch);
 
   // A small yaw is as likely to be the player's own turn as the camera's, so it is left alone.
   const undone = Math.min(Math.abs(yaw), LARGEST_UNDONE_YAW) * ramp(Math.abs(yaw), 15, 40);
@@ -83,6 +86,7 @@ export function describeShooter(observation: ShotObservation, statedHand?: Hand)
     skeleton,
     hand,
     direction,
+    isShootingSideNear,
     yaw,
     view: viewAt(yaw),
     roll,

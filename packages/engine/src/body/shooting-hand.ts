@@ -1,21 +1,37 @@
 import type { Hand } from '@shot-analysis/core';
-import { meanOver } from './signal.ts';
-import type { Skeleton } from './skeleton.ts';
+import { wristFlexion } from './angles.ts';
+import { findChestYaw, nearSide } from './camera-view.ts';
+import { toRadians } from './geometry.ts';
+import { otherSide } from './parts.ts';
+import { meanOver, type Span } from './signal.ts';
+import type { Skeleton, Track } from './skeleton.ts';
 
-/** Statures by which one hand must outreach the other before the player's own word stops counting. */
-const TIE = 0.01;
+const FINISH: Span = [0.05, 0.28];
 
-/** The shooting hand is the one that goes on up and out after the ball, while the guide hand stays behind. */
+/* Each sign is weighed in statures of wrist height. */
+const PER_STATURE_FORWARD = 0.4;
+const PER_DEGREE_FLEXED = 0.004;
+/** Both hands are above the camera, so the nearer one looks this much higher. */
+const NEARER_LOOKS_HIGHER = 0.025;
+/** A smaller lead is one arm covering the other, and the player's own word decides. */
+const TIE = 0.05;
+
+/** The shooting hand goes on up and out after the ball and tips forward, while the guide hand stays behind, upright. */
 export function findShootingHand(skeleton: Skeleton, direction: 1 | -1, stated: Hand | undefined): Hand {
-  const reach = (side: Hand) =>
-    meanOver(
-      (t) => {
-        const { x, y } = skeleton[side].wrist.pixel(t);
-        return (0.3 * direction * x - y) / skeleton.stature;
-      },
-      [-0.03, 0.3],
-    );
-  const lead = reach('right') - reach('left');
-  if (stated && Math.abs(lead) < TIE) return stated;
-  return lead >= 0 ? 'right' : 'left';
+  const sideOn = Math.cos(toRadians(findChestYaw(skeleton)));
+  const finish = (side: Hand) =>
+    meanOver((t) => {
+      const at = ({ pixel }: Track) => ({
+        x: (direction * pixel(t).x) / skeleton.stature,
+        y: -pixel(t).y / skeleton.stature,
+      });
+      const { elbow, wrist, index, pinky } = skeleton[side];
+      const flexed = wristFlexion(at(elbow), at(wrist), at(index), at(pinky));
+      return at(wrist).y + sideOn ** 2 * PER_STATURE_FORWARD * at(wrist).x + sideOn * PER_DEGREE_FLEXED * flexed;
+    }, FINISH);
+
+  const near = nearSide(direction);
+  const lead = finish(near) - finish(otherSide(near)) - sideOn * NEARER_LOOKS_HIGHER;
+  if (stated && Math.abs(lead) < TIE * sideOn) return stated;
+  return lead >= 0 ? near : otherSide(near);
 }

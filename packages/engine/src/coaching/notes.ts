@@ -1,5 +1,5 @@
 import { type Bands, type DrillSteps, statusColour } from '@shot-analysis/core';
-import { bandOf, type Rule } from '../criteria/rule.ts';
+import type { Rule } from '../criteria/rule.ts';
 import type { Finding } from '../scoring/findings.ts';
 import { bandInWords } from './amounts.ts';
 
@@ -8,9 +8,13 @@ const TOO = { green: 'a little too', amber: 'too', red: 'much too' };
 const capitalise = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 
 /** What the player did, with the value and the aim, and what to do about it. */
-export function noteFor(rule: Rule, { measure, reading, fault, score, confidence }: Finding, bands: Bands): string {
+export function noteFor(
+  rule: Rule,
+  { measure, reading, band, fault, score, confidence }: Finding,
+  bands: Bands,
+): string {
   const isYouth = bands === 'youth';
-  const aim = (isYouth && measure.youthAim) || measure.aim || bandInWords(bandOf(measure, bands), measure.unit);
+  const aim = (isYouth && measure.youthAim) || measure.aim || bandInWords(band, measure.unit);
   const verdict = fault ? fault.verdict(TOO[statusColour(score)]) : measure.praise;
   const isEstimate = confidence === 'estimated';
   const opening = `${isEstimate ? `It looks like ${verdict}` : capitalise(verdict)}: ${measure.saw(reading.value)}.`;

@@ -24,6 +24,7 @@ export const CAUSES: Record<string, readonly string[]> = {
   two_hand_push: ['stiff_knees'],
   twisting: ['stiff_knees', 'wrong_foot_ahead'],
   no_hip_hinge: ['stiff_knees'],
+  folded_hips: ['deep_knees'],
   ball_slung_back: ['ball_behind_head'],
   elbow_trailing: ['ball_pushed_out', 'low_set_point'],
   leaning_forward: ['narrow_stance', 'far_pocket'],

@@ -1,20 +1,29 @@
-import { elevation, mix, ramp } from '../body/geometry.ts';
+import { elevation, ramp } from '../body/geometry.ts';
 import { meanOver, type Span } from '../body/signal.ts';
 import { degrees } from '../coaching/amounts.ts';
 import type { Shot } from '../phases/shot.ts';
-import { ESTIMATE, fromSide, sightOf } from '../scoring/sight.ts';
+import { ESTIMATE, fromSide, fromTrueSide, sightOf } from '../scoring/sight.ts';
 import type { Reading, Rule } from './rule.ts';
 
 const FINISH: Span = [0, 0.1];
 /** The ball leaves about this much flatter than the arm points. */
 const ARM_ABOVE_LAUNCH = 3;
+/** A shot from inside 3 m comes back to its release height within about this many statures, and must go up more steeply. */
+const CLOSE_SHOT_RANGE = 1.9;
+const CLOSE_SHOT_LEEWAY_DEG = 6;
 
 function readLaunch(shot: Shot): Reading {
-  const { launch, shooting, place } = shot;
+  const { launch, shooting, skeleton, place } = shot;
   if (launch) {
-    const angle = elevation({ x: 0, y: 0 }, place(launch.velocity));
-    const fit = mix(ESTIMATE, 1, ramp(launch.angleErrorDeg, 6, 3));
-    return { value: angle, at: 0, sight: Math.min(fromSide(shot), fit) };
+    const velocity = place(launch.velocity);
+    const range = (2 * velocity.x * velocity.y) / (launch.gravity / skeleton.stature);
+    const fit = ramp(launch.angleErrorDeg, 8, 2);
+    return {
+      value: elevation({ x: 0, y: 0 }, velocity),
+      at: 0,
+      sight: Math.min(fromSide(shot), Math.max(ESTIMATE, Math.min(fit, fromTrueSide(shot)))),
+      leeway: CLOSE_SHOT_LEEWAY_DEG * ramp(range, CLOSE_SHOT_RANGE + 0.6, CLOSE_SHOT_RANGE),
+    };
   }
   return {
     value: meanOver((t) => elevation(shooting.shoulder.at(t), shooting.wrist.at(t)), FINISH) - ARM_ABOVE_LAUNCH,

@@ -2,7 +2,7 @@ import { lean, minus, toRadians } from '../body/geometry.ts';
 import { lowest, meanOver, type Span } from '../body/signal.ts';
 import { degrees, offset } from '../coaching/amounts.ts';
 import type { Shot } from '../phases/shot.ts';
-import { fromTrueFront, fromTrueSide, sightOf } from '../scoring/sight.ts';
+import { fromTrueFront, fromTrueSide, shootingArmSight, sightOf } from '../scoring/sight.ts';
 import type { Rule } from './rule.ts';
 
 /** In statures. */
@@ -41,15 +41,15 @@ export const elbowPosition: Rule = {
           (at) => lean(elbow.at(at), wrist.at(at)),
           [shot.phases.set - 0.15, shot.phases.set + 0.02],
         );
-        return { value, at: t, sight: Math.min(fromTrueSide(shot), sightOf([elbow, wrist], intoTheSet(shot))) };
+        return { value, at: t, sight: Math.min(fromTrueSide(shot), shootingArmSight(shot, intoTheSet(shot))) };
       },
       saw: (value) => `your forearm tilted ${degrees(value)} ${value < 0 ? 'back' : 'forward'} as you began to push`,
-      aim: 'an upright forearm, between 30° back and 20° forward',
-      youthAim: 'an upright forearm, between 30° back and 35° forward',
+      aim: 'an upright forearm, between 35° back and 20° forward',
+      youthAim: 'an upright forearm, between 35° back and 35° forward',
       praise: 'your elbow was under the ball',
       low: {
-        good: -30,
-        fault: -50,
+        good: -35,
+        fault: -55,
         name: 'ball_slung_back',
         verdict: (too) => `the ball was ${too} far behind your elbow`,
         cure: 'Keep your wrist above your elbow, so that you lift the ball instead of throwing it.',

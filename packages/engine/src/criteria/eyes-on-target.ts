@@ -75,8 +75,8 @@ export const eyesOnTarget: Rule = {
       saw: (value) => `it nodded through ${degrees(value)} while you aimed`,
       praise: 'your head was steady',
       high: {
-        good: 15,
-        fault: 30,
+        good: 20,
+        fault: 38,
         name: 'head_moving',
         verdict: (too) => `your head moved ${too} much`,
         cure: 'Look at the rim early and keep your head still as the ball comes up.',

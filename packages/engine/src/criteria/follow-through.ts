@@ -3,14 +3,12 @@ import { elevation } from '../body/geometry.ts';
 import { firstMoment, meanOver, moments, quantile, type Span } from '../body/signal.ts';
 import { degrees, seconds } from '../coaching/amounts.ts';
 import type { Shot } from '../phases/shot.ts';
-import { byTheClock, fromSide, sightOf } from '../scoring/sight.ts';
+import { byTheClock, fromSide, shootingArmSight, sightOf } from '../scoring/sight.ts';
 import type { Reading, Rule } from './rule.ts';
 
 const REACH: Span = [0, 0.2];
 const FINISH: Span = [0.05, 0.15];
 const LONGEST_HOLD_SEC = 1;
-
-const armSight = ({ shooting }: Shot, span: Span) => sightOf([shooting.elbow, shooting.wrist], span);
 
 function readHold(shot: Shot): Reading | null {
   const { shooting, middle, skeleton } = shot;
@@ -18,7 +16,7 @@ function readHold(shot: Shot): Reading | null {
   const drops = firstMoment(0.05, end, (t) => shooting.wrist.at(t).y < middle.eye.at(t).y);
   if (drops === undefined && end < 0.5) return null;
   const held = drops ?? end;
-  return { value: held, at: held, sight: Math.min(byTheClock(shot), armSight(shot, [0, held])) };
+  return { value: held, at: held, sight: Math.min(byTheClock(shot), sightOf([middle.wrist], [0, held])) };
 }
 
 const HIGH_SHELF = {
@@ -47,13 +45,13 @@ export const followThrough: Rule = {
       read: (shot) => ({
         value: quantile(moments(REACH).map(elbowAngle(shot.shooting)), 0.75),
         at: 0.1,
-        sight: Math.min(fromSide(shot), armSight(shot, REACH)),
+        sight: Math.min(fromSide(shot), shootingArmSight(shot, REACH)),
       }),
       saw: (value) => `your elbow opened to ${degrees(value)} (180° is straight)`,
       praise: 'you reached all the way through',
       low: {
-        good: 155,
-        fault: 135,
+        good: 152,
+        fault: 132,
         name: 'short_arm',
         verdict: (too) => `your arm stayed ${too} bent`,
         cure: 'Keep pushing until it is long and straight.',
@@ -71,7 +69,7 @@ export const followThrough: Rule = {
       read: (shot) => ({
         value: meanOver((t) => elevation(shot.shooting.shoulder.at(t), shot.shooting.wrist.at(t)), FINISH),
         at: 0.1,
-        sight: Math.min(fromSide(shot), armSight(shot, FINISH)),
+        sight: Math.min(fromSide(shot), shootingArmSight(shot, FINISH)),
       }),
       saw: (value) => `it pointed ${degrees(value)} up (90° is straight up)`,
       praise: 'your arm finished high',

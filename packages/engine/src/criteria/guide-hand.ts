@@ -1,8 +1,8 @@
-import { distance, mix, ramp } from '../body/geometry.ts';
+import { distance, mix } from '../body/geometry.ts';
 import { around, meanOver, type Span } from '../body/signal.ts';
 import { offset } from '../coaching/amounts.ts';
 import type { Shot } from '../phases/shot.ts';
-import { ESTIMATE, fromFront, sightOf } from '../scoring/sight.ts';
+import { armsApart, ESTIMATE, fromFront, sightOf } from '../scoring/sight.ts';
 import type { Rule } from './rule.ts';
 
 const JUST_AFTER_RELEASE: Span = [0.04, 0.18];
@@ -31,9 +31,7 @@ export const guideHand: Rule = {
         const { shooting, guide, middle } = shot;
         const gap = (t: number) =>
           distance(middle.shoulder.at(t), shooting.wrist.at(t)) - distance(middle.shoulder.at(t), guide.wrist.at(t));
-        // Where one arm covers the other, the pose model draws them both in one place, whatever the hidden one does.
-        const apart = meanOver((t) => distance(shooting.wrist.across(t), guide.wrist.across(t)), JUST_AFTER_RELEASE);
-        const sight = Math.min(guideSight(shot, JUST_AFTER_RELEASE), ramp(apart, 0.04, 0.1));
+        const sight = Math.min(guideSight(shot, JUST_AFTER_RELEASE), armsApart(shot, JUST_AFTER_RELEASE));
         return { value: meanOver(gap, JUST_AFTER_RELEASE), at: 0.1, sight };
       },
       saw: (value) => `your shooting hand finished ${offset(value, 'past', 'short of', 'level with')} your guide hand`,

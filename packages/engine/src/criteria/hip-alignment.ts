@@ -44,8 +44,8 @@ export const hipAlignment: Rule = {
         drill: REACH_FOR_THE_CEILING,
       },
       high: {
-        good: 160,
-        fault: 175,
+        good: 155,
+        fault: 170,
         name: 'no_hip_hinge',
         verdict: (too) => `your hips stayed ${too} straight`,
         cure: 'Push your hips back as your knees bend, like sitting on a high stool.',

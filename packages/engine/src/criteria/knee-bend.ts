@@ -22,7 +22,7 @@ export const kneeBend: Rule = {
       read(shot) {
         const { middle, phases } = shot;
         if (!phases.loadSeen) return null;
-        const dip = [phases.load - 0.2, Math.min(0, phases.load + 0.15)] as const;
+        const dip = [phases.load - 0.3, Math.min(0, phases.load + 0.15)] as const;
         const seen = lowest(kneeAngle(shot), dip);
         // From the front the bend points at the camera, but it still shows in how much shorter the leg gets.
         const leg: Signal = (t) => distance(middle.hip.across(t), middle.ankle.across(t));

@@ -14,11 +14,15 @@ function readPause(shot: Shot): Reading | null {
   const earliest = Math.max(skeleton.span[0], phases.pocket ?? -1.3);
   const lift = firstMoment(phases.set, earliest, (t) => shooting.wrist.at(t).y < middle.shoulder.at(t).y) ?? earliest;
   const rise = [Math.min(lift, -0.1), -0.03] as const;
-  const speed = rateOf((t) => shooting.wrist.at(t).y);
+  // A ball that climbs the body while the legs sink has not stopped, though it gets no higher.
+  const overFloor = rateOf((t) => shooting.wrist.at(t).y);
+  const overHips = rateOf((t) => shooting.wrist.at(t).y - middle.hip.at(t).y);
+  const speed = (t: number) => Math.max(overFloor(t), overHips(t));
   const fastest = highest(speed, [earliest, 0]).value;
   const paused = meanOver((t) => ramp(speed(t) / fastest, 0.28, 0.12), rise) * (rise[1] - rise[0]);
   return {
-    value: Math.max(0, paused - JUMP_SHOT_GRACE_SEC * phases.jump),
+    value: paused,
+    leeway: JUMP_SHOT_GRACE_SEC * phases.jump,
     at: lowest(speed, rise).t,
     sight: Math.min(byTheClock(shot), sightOf([shooting.wrist], rise)),
   };
@@ -51,8 +55,8 @@ export const oneMotionRhythm: Rule = {
       saw: (value) => `it took ${seconds(value)} from the bottom of your dip to the release`,
       praise: 'your shot flowed in one motion',
       low: {
-        good: 0.16,
-        fault: 0.08,
+        good: 0.18,
+        fault: 0.1,
         name: 'rushed',
         verdict: (too) => `your shot was ${too} rushed`,
         cure: 'Give your legs time to push before the ball goes.',

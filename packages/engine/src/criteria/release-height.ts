@@ -25,7 +25,8 @@ export const releaseHeight: Rule = {
       read({ shooting, middle, phases }) {
         const grounded = around(phases.load, 0.08);
         const floor = meanOver((t) => middle.ankle.at(t).y, grounded) - ANKLE;
-        const release = around(0, 0.04);
+        // The wrist's top is within a finger of where the ball leaves, and does not hang on the exact frame.
+        const release = [-0.03, 0.08] as const;
         return {
           value: highest((t) => shooting.wrist.at(t).y, release).value - floor,
           at: 0,
@@ -33,12 +34,12 @@ export const releaseHeight: Rule = {
         };
       },
       saw: (value) => `your wrist was ${offset(value - 1, 'above', 'below', 'level with')} your standing height`,
-      aim: 'half a ball or more above your standing height',
+      aim: 'most of a ball or more above your standing height',
       youthAim: 'a wrist at least as high as the top of your head',
       praise: 'you let the ball go high',
       low: {
-        good: 1.07,
-        fault: 0.93,
+        good: 1.1,
+        fault: 0.95,
         youth: { good: 1, fault: 0.85 },
         name: 'low_release',
         verdict: (too) => `you let the ball go ${too} low`,

@@ -8,6 +8,8 @@ export interface Reading {
   at: number;
   /** How well the camera saw it, 0 to 1. */
   sight: number;
+  /** How far the adult band's high end moves up for this kind of shot. */
+  leeway?: number;
 }
 
 /** One way to miss a band, with all that a coach would say about it. */
@@ -53,7 +55,9 @@ export interface Rule {
   youthFloor?: number;
 }
 
-export function bandOf({ low, high }: Measure, bands: Bands): Band {
-  const edge = (fault?: Fault) => (bands === 'youth' && fault?.youth) || fault;
-  return { low: edge(low), high: edge(high) };
+export function bandOf({ low, high }: Measure, bands: Bands, leeway = 0): Band {
+  const edge = (fault: Fault): Edge => (bands === 'youth' && fault.youth) || fault;
+  const raised = (fault: Fault): Edge =>
+    fault.good + leeway > edge(fault).good ? { good: fault.good + leeway, fault: fault.fault + leeway } : edge(fault);
+  return { low: low && edge(low), high: high && raised(high) };
 }

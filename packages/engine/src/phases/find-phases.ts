@@ -22,14 +22,14 @@ export interface ShotPhases {
 }
 
 const LONGEST_RISE_SEC = 1.3;
-const USUAL_DRIVE_SEC = 0.65;
+
 const SHORTEST_PUSH_SEC = 0.04;
 const USUAL_PUSH_SEC = 0.11;
 const LONGEST_PUSH_SEC = 0.25;
 /** A jump stays near its top for about this long. A set shot may stay up for longer, which does not count. */
 const TOP_SEC = 0.13;
 const SET_ELBOW = 90;
-/** Hips this near their lowest or highest point count as there: the extreme itself wanders along a flat stretch. */
+/** This near its lowest or highest point, a part counts as there: the extreme itself wanders along a flat stretch. */
 const NEAR_BOTTOM = 0.005;
 const NEAR_TOP = 0.01;
 
@@ -43,8 +43,14 @@ function lastDip(height: Signal, from: number, earliest: number): { t: number; v
   return lowest(height, [edge ?? earliest, from]);
 }
 
-const startsRising = (height: Signal, dip: number, start: number, speed: number) =>
-  dip < start + 0.02 && rateOf(height)(start + 0.03) > speed;
+/** Where the last push of the legs begins. An earlier, deeper crouch, such as for a dribble, is no part of the shot. */
+function findLoad(hips: Signal, ankles: Signal, earliest: number): Pick<ShotPhases, 'load' | 'loadSeen'> {
+  // Half the feet's height is taken off, so that neither a moving camera nor feet tucked up in a hop make a dip.
+  const rising = rateOf((t) => hips(t) - ankles(t) / 2, 0.04);
+  const push = highest((t) => rising(t) * ramp(t, -LONGEST_RISE_SEC, -0.4), [earliest, 0]);
+  const begins = firstMoment(push.t, Math.min(push.t, earliest + 0.02), (t) => rising(t) < 0.1 * push.value);
+  return { load: Math.min(begins ?? earliest, -SHORTEST_PUSH_SEC), loadSeen: begins !== undefined };
+}
 
 function findSet({ shooting, yaw }: Shooter, earliest: number): number {
   const elbow = elbowAngle(shooting);
@@ -59,7 +65,8 @@ function findPocket({ shooting, middle }: Shooter, set: number, earliest: number
   const height: Signal = (t) => shooting.wrist.at(t).y;
   const lift = firstMoment(set, earliest, (t) => height(t) < middle.shoulder.at(t).y - 0.03) ?? earliest;
   const dip = lift > earliest ? lastDip(height, lift, earliest) : lowest(height, [earliest, set]);
-  if (startsRising(height, dip.t, start, 0.3)) return null;
+  const startsMidRise = dip.t < start + 0.02 && rateOf(height)(start + 0.03) > 0.3;
+  if (startsMidRise) return null;
   return firstMoment(set, dip.t, (t) => height(t) <= dip.value + NEAR_BOTTOM) ?? dip.t;
 }
 
@@ -69,11 +76,7 @@ export function findPhases(shooter: Shooter): ShotPhases {
   const hips: Signal = (t) => shooter.middle.hip.at(t).y;
   const ankles: Signal = (t) => shooter.middle.ankle.at(t).y;
 
-  // Half the feet's height is taken off, so that neither a moving camera nor feet tucked up in a hop make a dip.
-  const crouch: Signal = (t) => hips(t) - ankles(t) / 2;
-  const lateLow = lowest(crouch, [Math.max(start, -USUAL_DRIVE_SEC), -0.05]);
-  const dip = lateLow.t > -USUAL_DRIVE_SEC + 0.02 ? lateLow : lastDip(crouch, lateLow.t, earliest);
-  const load = firstMoment(-0.05, dip.t, (t) => crouch(t) <= dip.value + NEAR_BOTTOM) ?? dip.t;
+  const { load, loadSeen } = findLoad(hips, ankles, earliest);
   const set = findSet(shooter, earliest);
 
   const top = highest(hips, [load, Math.min(end, 0.45)]);
@@ -90,7 +93,7 @@ export function findPhases(shooter: Shooter): ShotPhases {
   return {
     pocket: findPocket(shooter, set, earliest, start),
     load,
-    loadSeen: !startsRising(crouch, dip.t, start, 0.15),
+    loadSeen,
     set,
     apex,
     land: isBackDown && apex !== null ? (touches ?? down.t) : null,

@@ -1,13 +1,14 @@
 import { type Bands, type Confidence, MAX_CRITERION_SCORE } from '@shot-analysis/core';
 import { bandOf, type Fault, type Measure, type Reading, type Rule } from '../criteria/rule.ts';
 import type { Shot } from '../phases/shot.ts';
-import { scoreInBand } from './band.ts';
+import { type Band, scoreInBand } from './band.ts';
 import { confidenceAt, scoreFloorAt } from './sight.ts';
 
 /** A measure held against its band. */
 export interface Finding {
   measure: Measure;
   reading: Reading;
+  band: Band;
   confidence: Confidence;
   /** The score before rounding. */
   points: number;
@@ -17,11 +18,12 @@ export interface Finding {
 }
 
 export function assess(rule: Rule, measure: Measure, reading: Reading, bands: Bands): Finding {
-  const inBand = scoreInBand(reading.value, bandOf(measure, bands));
+  const band = bandOf(measure, bands, reading.leeway);
+  const inBand = scoreInBand(reading.value, band);
   const points = Math.max(inBand.points, scoreFloorAt(reading.sight), (bands === 'youth' && rule.youthFloor) || 0);
   const score = Math.round(points);
   const fault = (score < MAX_CRITERION_SCORE && inBand.miss && measure[inBand.miss]) || null;
-  return { measure, reading, confidence: confidenceAt(reading.sight), points, score, fault };
+  return { measure, reading, band, confidence: confidenceAt(reading.sight), points, score, fault };
 }
 
 /** The lowest-scoring measure that was seen; of equals, a measured one, and then the first. Null if none was seen. */

@@ -2,7 +2,7 @@ import type { Bands, Criterion, CriterionResult, DrillSteps, Unit } from '@shot-
 import type { Clock } from '../body/clock.ts';
 import { drillInWords, noteFor, notSeenNote } from '../coaching/notes.ts';
 import { RUBRIC } from '../criteria/rubric.ts';
-import { bandOf } from '../criteria/rule.ts';
+
 import type { Finding } from './findings.ts';
 
 const DECIMALS: Record<Unit, number> = { degrees: 1, seconds: 2, stature: 3 };
@@ -14,7 +14,8 @@ const drillFields = (drillSteps: DrillSteps) => ({ drill: drillInWords(drillStep
 
 export function seenRow(criterion: Criterion, finding: Finding, bands: Bands, clock: Clock): CriterionResult {
   const { measure, reading, fault, score, confidence } = finding;
-  const { low, high } = bandOf(measure, bands);
+  const { low, high } = finding.band;
+  const inUnit = (value: number) => rounded(value, DECIMALS[measure.unit]);
   return {
     criterion,
     score,
@@ -25,9 +26,9 @@ export function seenRow(criterion: Criterion, finding: Finding, bands: Bands, cl
     evidence: {
       label: measure.label,
       atSec: rounded(Math.max(0, clock.toFile(reading.at)), 3),
-      value: rounded(reading.value, DECIMALS[measure.unit]),
+      value: inUnit(reading.value),
       unit: measure.unit,
-      target: { min: low?.good ?? null, max: high?.good ?? null },
+      target: { min: low ? inUnit(low.good) : null, max: high ? inUnit(high.good) : null },
     },
   };
 }

@@ -1,5 +1,5 @@
 import type { Confidence } from '@shot-analysis/core';
-import { ramp } from '../body/geometry.ts';
+import { distance, ramp } from '../body/geometry.ts';
 import type { Joint, Shooter } from '../body/shooter.ts';
 import { meanOver, type Span } from '../body/signal.ts';
 
@@ -29,6 +29,18 @@ export function sightOf(joints: Joint[], span: Span): number {
       ramp(meanOver(inPicture, span), 0.4, 0.9),
     ]),
   );
+}
+
+/** Where one arm covers the other, the model draws both on the near one, whatever the hidden one does. */
+export function armsApart({ shooting, guide }: Shooter, span: Span): number {
+  const gap = (part: 'elbow' | 'wrist') =>
+    meanOver((t) => distance(shooting[part].across(t), guide[part].across(t)), span);
+  return ramp(Math.max(gap('elbow'), gap('wrist')), 0.04, 0.1);
+}
+
+export function shootingArmSight(shooter: Shooter, span: Span): number {
+  const { elbow, wrist } = shooter.shooting;
+  return Math.min(sightOf([elbow, wrist], span), shooter.isShootingSideNear ? 1 : armsApart(shooter, span));
 }
 
 /** For what happens along the line to the basket. */
