@@ -1,118 +1,105 @@
-import { distance } from '../body/geometry.ts';
+import { distance, minus, ramp, toRadians } from '../body/geometry.ts';
 import { sum } from '../body/signal.ts';
-import { fitPath, type Belief, type Path } from './fit-path.ts';
-import { novelty } from './novelty.ts';
-import { discContrast, findPeaks, type Peak } from './score-map.ts';
-import { distanceToHands, handHeight, type Spot, type Still } from './stills.ts';
-import { depthInside, overlap } from './thumbnail.ts';
-import { FINGERTIP_REACH, STATURE, USUAL_GRAVITY, USUAL_LAUNCH_SPEED, USUAL_RADIUS } from './units.ts';
+import type { Point } from '../observation.ts';
+import { movingBlobs } from './moving-blobs.ts';
+import { distanceToHands, handHeight, higherWrist, type Blob, type Still } from './stills.ts';
+import { boxAround, depthInside } from './thumbnail.ts';
+import { ARM_REACH, FINGERTIP_REACH, gravityAtSpeed, STATURE, USUAL_RADIUS } from './units.ts';
 
-export type Blob = Spot & Peak;
-
-/** A flying ball clears its own width in this many frames, even in slow motion. */
-const COMPARE_FRAMES = 5;
-const BLOBS = { least: 0.25, spacing: USUAL_RADIUS, most: 24 };
 /** A shot leaves a hand that is at least this far over the shoulders. */
-const LOWEST_HAND = 0.06 * STATURE;
+const LOWEST_HAND = 0.04 * STATURE;
 const FIRST_SIGHTING_REACH = 0.42 * STATURE;
 /** Per second of the file: from an eighth of a soft shot's speed to a heave's. */
 const SPEED = { least: 0.25 * STATURE, most: 8 * STATURE };
 const FLATTEST_DEG = 15;
 const MOST_MISSED_FRAMES = 4;
-const MOST_FRAMES = 30;
-const RECENT_BLOBS = 7;
+const MOST_FRAMES = 28;
+const RECENT_BLOBS = 4;
 
-/** The best run of moving, ball-sized blobs that rises away from a raised hand. It may be noise: the caller judges. */
+/** The best run of moving, ball-sized blobs that rises away from a raised hand. It may be noise: see `evidenceFor`. */
 export function findFlight(stills: Still[]): Blob[] {
-  const blobsIn = blobFinder(stills);
+  const nearHands = stills.map((still, index) => {
+    const isRaised = stills
+      .slice(Math.max(0, index - 2), index + 1)
+      .some((recent) => handHeight(recent) >= LOWEST_HAND);
+    return isRaised ? blobsOverHands(stills, index) : [];
+  });
   let best: Blob[] = [];
-  stills.forEach((still, index) => {
-    if (handHeight(still) < LOWEST_HAND) return;
-    for (const first of blobsIn(index).filter(isJustReleased)) {
-      if (best.includes(first)) continue;
-      for (const next of [index + 1, index + 2].filter((later) => later < stills.length)) {
-        for (const second of blobsIn(next).filter((blob) => isRisingAway(first, blob))) {
-          const run = extend([first, second], next, stills, blobsIn);
-          if (evidenceFor(run) > evidenceFor(best)) best = run;
-        }
+  nearHands.forEach((blobs, index) => {
+    for (const first of blobs.filter((blob) => distanceToHands(blob.still, blob) < FIRST_SIGHTING_REACH)) {
+      for (const second of nearHands
+        .slice(index + 1, index + 3)
+        .flat()
+        .filter((blob) => isRisingAway(first, blob))) {
+        if (isPartOf(best, first) && isPartOf(best, second)) continue;
+        const run = extend([first, second], stills);
+        if (evidenceFor(run) > evidenceFor(best)) best = run;
       }
     }
   });
   return best;
 }
 
-/** Roughly the number of frames that clearly show a ball away from the hands. */
+/** Roughly the number of frames that clearly show a ball where no hand could be holding it. */
 export function evidenceFor(run: Blob[]): number {
-  return sum(
-    run.map((blob) => blob.score ** 2 * Math.min(1, distanceToHands(blob.still, blob) / (2 * FINGERTIP_REACH)) ** 2),
+  const beyondArm = (blob: Blob) => ramp(distance(blob.still.shoulders, blob), ARM_REACH.usual, ARM_REACH.full);
+  const beyondHands = (blob: Blob) => ramp(distanceToHands(blob.still, blob) / FINGERTIP_REACH, 0.8, 1.4);
+  return sum(run.map((blob) => Math.min(1, blob.score / 0.7) ** 2 * beyondArm(blob) * beyondHands(blob)));
+}
+
+function blobsOverHands(stills: Still[], index: number): Blob[] {
+  const still = stills[index]!;
+  const box = boxAround([higherWrist(still)], FIRST_SIGHTING_REACH + 0.25 * STATURE);
+  return movingBlobs(stills, index, { ...box, height: Math.round(still.head.y + USUAL_RADIUS) - box.y }).filter(
+    (blob) => blob.y < still.head.y - USUAL_RADIUS && distance(still.shoulders, blob) > ARM_REACH.short,
   );
 }
 
-/** A shot's shape is the same at any playback speed, so its speed tells the gravity to expect. */
-export function gravityAtSpeed(speed: number): Belief {
-  const value = USUAL_GRAVITY * Math.min(1, (speed / USUAL_LAUNCH_SPEED) ** 2);
-  return { value, error: value };
+function isPartOf(run: Blob[], blob: Blob): boolean {
+  return run.some((other) => other.still === blob.still && distance(other, blob) < 1);
 }
 
-function blobFinder(stills: Still[]): (index: number) => Blob[] {
-  const found = new Map<number, Blob[]>();
-  function find(index: number): Blob[] {
-    const still = stills[index]!;
-    const { picture } = still;
-    const others = [Math.max(0, index - COMPARE_FRAMES), index + COMPARE_FRAMES].flatMap(
-      (other) => stills[other]?.picture ?? [],
-    );
-    const overShoulders = overlap(picture, { ...picture, height: Math.round(still.shoulders.y) - picture.y });
-    return findPeaks(discContrast(novelty(picture, others, overShoulders), USUAL_RADIUS), BLOBS).map((peak) => ({
-      ...peak,
-      still,
-    }));
-  }
-  return (index) => found.get(index) ?? found.set(index, find(index)).get(index)!;
-}
-
-function isJustReleased(blob: Blob): boolean {
-  const reach = distanceToHands(blob.still, blob);
-  return (
-    reach > 0.8 * FINGERTIP_REACH &&
-    reach < FIRST_SIGHTING_REACH &&
-    blob.y < blob.still.shoulders.y - handHeight(blob.still)
-  );
+function velocityBetween(from: Blob, to: Blob): Point {
+  const sec = to.still.sec - from.still.sec;
+  return { x: (to.x - from.x) / sec, y: (to.y - from.y) / sec };
 }
 
 function isRisingAway(first: Blob, second: Blob): boolean {
-  const speed = distance(first, second) / (second.still.sec - first.still.sec);
-  const rises = first.y - second.y > distance(first, second) * Math.sin((FLATTEST_DEG * Math.PI) / 180);
-  const leaves = distanceToHands(second.still, second) > Math.max(FINGERTIP_REACH, distanceToHands(first.still, first));
-  return rises && leaves && speed > SPEED.least && speed < SPEED.most;
+  const { x, y } = velocityBetween(first, second);
+  const speed = Math.hypot(x, y);
+  const leaves =
+    distanceToHands(second.still, second) > Math.max(0.8 * FINGERTIP_REACH, distanceToHands(first.still, first));
+  return leaves && -y > speed * Math.sin(toRadians(FLATTEST_DEG)) && speed > SPEED.least && speed < SPEED.most;
 }
 
 /** Adds the blob nearest to where the flight so far leads, frame by frame, until the ball is lost or out of sight. */
-function extend(run: Blob[], lastIndex: number, stills: Still[], blobsIn: (index: number) => Blob[]): Blob[] {
-  const start = run[0]!.still.sec;
-  const speed = distance(run[0]!, run[1]!) / (run[1]!.still.sec - start);
-  const fit = (): Path =>
-    fitPath(
-      run.slice(-RECENT_BLOBS).map(({ x, y, still }) => ({ x, y, t: still.sec - start, error: 1 })),
-      gravityAtSpeed(speed),
-    );
-  let path = fit();
-  const end = Math.min(stills.length, lastIndex + MOST_FRAMES);
-  for (
-    let index = lastIndex + 1, missed = 0;
-    index < end && missed <= Math.min(run.length - 1, MOST_MISSED_FRAMES);
-    index++
-  ) {
-    const expected = path.at(stills[index]!.sec - start);
-    if (depthInside(stills[index]!.picture, expected) < -USUAL_RADIUS) break;
-    const slack = 0.5 * USUAL_RADIUS + (run.length < 4 ? 0.4 : 0.25) * distance(expected, run.at(-1)!);
-    const [nearest] = blobsIn(index)
-      .filter((blob) => distance(blob, expected) < slack)
-      .sort((a, b) => distance(a, expected) - distance(b, expected));
+function extend(run: Blob[], stills: Still[]): Blob[] {
+  const launch = velocityBetween(run[0]!, run[1]!);
+  const gravity = gravityAtSpeed(Math.hypot(launch.x, launch.y));
+  const start = stills.indexOf(run[1]!.still) + 1;
+  let missed = 0;
+  for (let index = start; index < Math.min(stills.length, start + MOST_FRAMES); index++) {
+    const { sec, picture } = stills[index]!;
+    const [earlier, last] = [run.slice(-RECENT_BLOBS)[0]!, run.at(-1)!];
+    const [velocity, ahead] = [velocityBetween(earlier, last), sec - last.still.sec];
+    const move = { x: velocity.x * ahead, y: (velocity.y + (gravity * (sec - earlier.still.sec)) / 2) * ahead };
+    const expected = { x: last.x + move.x, y: last.y + move.y };
+    if (depthInside(picture, expected) < -1.5 * USUAL_RADIUS) break;
+
+    // Uneven frame times and the hand's last push put the ball early or late on its path, but not off it.
+    const travel = Math.hypot(move.x, move.y) || 1;
+    const stride = travel / (missed + 1);
+    const slack = { along: 0.5 * USUAL_RADIUS + 0.7 * stride, across: 0.45 * USUAL_RADIUS + 0.15 * travel };
+    const offPath = (blob: Blob) => {
+      const { x, y } = minus(blob, expected);
+      return Math.hypot((x * move.x + y * move.y) / slack.along, (y * move.x - x * move.y) / slack.across) / travel;
+    };
+    const [nearest] = movingBlobs(stills, index, boxAround([expected], slack.along + 2 * USUAL_RADIUS))
+      .filter((blob) => offPath(blob) < 1)
+      .sort((a, b) => offPath(a) - a.score - (offPath(b) - b.score));
+    if (nearest) run.push(nearest);
     missed = nearest ? 0 : missed + 1;
-    if (!nearest) continue;
-    run.push(nearest);
-    path = fit();
+    if (missed > Math.min(run.length - 1, MOST_MISSED_FRAMES)) break;
   }
   return run;
 }

@@ -1,29 +1,34 @@
-import { between, distance, ramp } from '../body/geometry.ts';
-import type { Path } from './fit-path.ts';
+import { between, distance } from '../body/geometry.ts';
+import type { Point } from '../observation.ts';
 import type { Still } from './stills.ts';
-import { FINGERTIP_REACH } from './units.ts';
+import { ARM_REACH, FINGERTIP_REACH } from './units.ts';
 
 const STEPS_PER_FRAME = 16;
-const MOST_FRAMES_BACK = 6;
+const FRAMES = { back: 6, ahead: 4 };
 
 /**
- * The last moment at which the ball, traced back along its flight, was within the fingertips' reach of a wrist; or
- * when it came nearest, if the wrists were misplaced. The path's clock starts at `pathStartSec`.
+ * The last moment around `nearSec` at which the ball, traced along its path, was within the fingertips' reach.
+ * The pose model often misplaces a blurred wrist, so the distance from the shoulders bounds the answer both ways.
  */
-export function findRelease(stills: Still[], path: Path, pathStartSec: number): number {
-  const first = stills.findIndex(({ sec }) => sec >= pathStartSec);
-  let nearest = { sec: pathStartSec, gap: Infinity };
-  for (let index = Math.min(first + 2, stills.length - 1); index > Math.max(0, first - MOST_FRAMES_BACK); index--) {
-    const [before, after] = [stills[index - 1]!, stills[index]!];
-    for (let step = STEPS_PER_FRAME; step > 0; step--) {
-      const sec = before.sec + ((after.sec - before.sec) * step) / STEPS_PER_FRAME;
-      const wrists = before.wrists.map((wrist, side) =>
-        between(wrist, after.wrists[side]!, ramp(sec, before.sec, after.sec)),
-      );
-      const gap = Math.min(...wrists.map((wrist) => distance(wrist, path.at(sec - pathStartSec))));
-      if (gap <= FINGERTIP_REACH) return sec;
-      if (gap < nearest.gap) nearest = { sec, gap };
-    }
-  }
-  return nearest.sec;
+export function findRelease(stills: Still[], ballAt: (sec: number) => Point, nearSec: number): number | null {
+  const near = stills.findLastIndex(({ sec }) => sec <= nearSec);
+  const nearby = stills.slice(Math.max(0, near - FRAMES.back), near + FRAMES.ahead + 1);
+  const moments = nearby.slice(1).flatMap((after, index) =>
+    Array.from({ length: STEPS_PER_FRAME }, (_, step) => {
+      const [before, share] = [nearby[index]!, step / STEPS_PER_FRAME];
+      const sec = before.sec + (after.sec - before.sec) * share;
+      const ball = ballAt(sec);
+      const fromWrists = before.wrists.map((wrist, side) => distance(between(wrist, after.wrists[side]!, share), ball));
+      return {
+        sec,
+        fromWrist: Math.min(...fromWrists),
+        fromShoulders: distance(between(before.shoulders, after.shoulders, share), ball),
+      };
+    }),
+  );
+  const touching = moments.findLast(
+    ({ fromWrist, fromShoulders }) =>
+      fromWrist <= FINGERTIP_REACH && fromShoulders > ARM_REACH.short && fromShoulders < ARM_REACH.full,
+  );
+  return (touching ?? moments.findLast(({ fromShoulders }) => fromShoulders <= ARM_REACH.usual))?.sec ?? null;
 }

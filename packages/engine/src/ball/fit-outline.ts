@@ -10,26 +10,28 @@ const RAYS = Array.from({ length: 40 }, (_, ray) => ({
   y: Math.sin((Math.PI * (ray + 0.5)) / 20),
 }));
 /** From a size 7 ball beside a very tall player to a size 5 beside a small child. */
-const RADII = Array.from({ length: 21 }, (_, step) => 0.05 * STATURE * 1.035 ** step);
+const RADII = Array.from({ length: 15 }, (_, step) => 0.05 * STATURE * 1.05 ** step);
 /** In radii: how far to each side of the outline its two colours are read. */
 const EDGE_WIDTH = 0.1;
 
-/** How sharply the colour changes across a circle in the full frame. The root keeps one bright edge from ruling. */
+/**
+ * How much more sharply the colour changes across a circle in the full frame than along it, so that clutter counts
+ * for little. The root keeps one bright edge from ruling.
+ */
 function outlineStrength({ width, height, rgb }: Frame, centre: Point, radius: number): number {
   const edge = Math.max(1, EDGE_WIDTH * radius);
-  let [total, seen] = [0, 0];
+  const byteAt = (x: number, y: number) => 3 * (Math.floor(y) * width + Math.floor(x));
+  let total = 0;
+  let seen = 0;
   for (const ray of RAYS) {
-    const outerX = Math.floor(centre.x + ray.x * (radius + edge));
-    const outerY = Math.floor(centre.y + ray.y * (radius + edge));
-    const innerX = Math.floor(centre.x + ray.x * (radius - edge));
-    const innerY = Math.floor(centre.y + ray.y * (radius - edge));
-    if (
-      Math.min(outerX, outerY, innerX, innerY) < 0 ||
-      Math.max(outerX, innerX) >= width ||
-      Math.max(outerY, innerY) >= height
-    )
-      continue;
-    total += Math.sqrt(colourGap(rgb, 3 * (outerY * width + outerX), rgb, 3 * (innerY * width + innerX)));
+    const x = centre.x + ray.x * radius;
+    const y = centre.y + ray.y * radius;
+    if (x < edge || y < edge || x >= width - edge || y >= height - edge) continue;
+    const dx = ray.x * edge;
+    const dy = ray.y * edge;
+    const across = colourGap(rgb, byteAt(x + dx, y + dy), rgb, byteAt(x - dx, y - dy));
+    const along = colourGap(rgb, byteAt(x - dy, y + dx), rgb, byteAt(x + dy, y - dx));
+    total += Math.sqrt(across) - 0.7 * Math.sqrt(along);
     seen++;
   }
   return total / Math.max(seen, RAYS.length / 2);
@@ -40,7 +42,7 @@ export function centreOnOutline(spot: Spot, radius: number): Spot & { strength: 
   const { still } = spot;
   const size = radius * still.step;
   let centre = toFrame(still, spot);
-  let strength = 0;
+  let strength = -Infinity;
   for (const stride of [0.2, 0.12, 0.06, 0.03]) {
     const { x, y } = centre;
     for (const down of [0, -1, 1]) {

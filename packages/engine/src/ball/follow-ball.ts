@@ -1,21 +1,17 @@
+import { minus } from '../body/geometry.ts';
 import type { BallSighting, BallTrack, Point } from '../observation.ts';
 import type { Frame } from '../video/frame.ts';
-import { learnBallColours } from './ball-colours.ts';
 import { evidenceFor, findFlight } from './find-flight.ts';
-import { findRelease } from './find-release.ts';
-import { fitFlight, fitLaunch } from './fit-launch.ts';
-import { centreOnOutline, fitRadius } from './fit-outline.ts';
-import { makeStills, toFrame, type ShooterPose, type Spot } from './stills.ts';
-import { findTimeScale } from './time-scale.ts';
-import { trackHeld } from './track-held.ts';
+import { shotInSight } from './shot-in-sight.ts';
+import { shotOutOfSight } from './shot-out-of-sight.ts';
+import type { NoShotReason, Shot } from './shot.ts';
+import { makeStills, toFrame, type ShooterPose, type Spot, type Still } from './stills.ts';
 
 /** The frames around one raise of the arm, and the shooter's poses on some or all of them. */
 export interface BallWindow {
   frames: readonly Frame[];
   poses: readonly ShooterPose[];
 }
-
-export type NoShotReason = 'no_ball' | 'never_left_hands' | 'not_a_shot' | 'clip_ends';
 
 export type BallFinding =
   | { released: false; reason: NoShotReason }
@@ -28,39 +24,46 @@ export type BallFinding =
       cameraShifts: Point[];
     };
 
-export function followBall({ frames, poses }: BallWindow): BallFinding {
-  const stills = makeStills(frames, poses);
-  const blobs = findFlight(stills);
-  if (evidenceFor(blobs) < 0.6) return { released: false, reason: 'no_ball' };
-  const radius = fitRadius(blobs.slice(0, 5));
-  const run = blobs.map((blob) => centreOnOutline(blob, radius));
-  const startSec = run[0]!.still.sec;
-  const releaseSec = findRelease(stills, fitFlight(run.slice(0, 8), startSec), startSec);
-  const flight = run.filter(({ still }) => still.sec > releaseSec);
-  const timeScale = findTimeScale(fitFlight(run, releaseSec));
-  const launch = fitLaunch(flight, releaseSec, timeScale);
-  const before = stills.filter(({ sec }) => sec <= releaseSec);
-  const colours = learnBallColours(run.slice(0, 6), radius, stills);
-  const without = [stills[before.length + 6] ?? stills.at(-1)!, stills.at(-1)!].map(({ picture }) => picture);
-  const held = trackHeld(before, { radius, colours, without }).map((blob) => centreOnOutline(blob, radius));
+/** A little more than one clear sighting out of the hands' reach. */
+const LEAST_FLIGHT_EVIDENCE = 1.2;
+/** With less film than this after it, a release cannot be told from a fumble, and has no follow-through to judge. */
+const SEC_AFTER_RELEASE = 0.15;
+const FEWEST_FRAMES = 6;
 
-  const { step } = stills[0]!;
-  const sighting = (spot: Spot): BallSighting => ({ sec: spot.still.sec, ...toFrame(spot.still, spot) });
+/** Whether a ball was shot in this window, and if so when, along which path and at what playback speed. */
+export function followBall({ frames, poses }: BallWindow): BallFinding {
+  if (frames.length < FEWEST_FRAMES || poses.length === 0) return { released: false, reason: 'clip_ends' };
+  const stills = makeStills(frames, poses);
+  const shot = findShot(stills);
+  if (typeof shot === 'string') return { released: false, reason: shot };
+  if (stills.at(-1)!.sec - shot.releaseSec < SEC_AFTER_RELEASE) return { released: false, reason: 'clip_ends' };
+
   const shifts = poses.map((pose) => (stills.find(({ sec }) => sec >= pose.sec) ?? stills.at(-1)!).shift);
   return {
     released: true,
-    releaseSec,
-    timeScale,
-    cameraShifts: shifts.map(({ x, y }) => ({ x: x - shifts[0]!.x, y: y - shifts[0]!.y })),
-    ball: {
-      radius: radius * step,
-      held: held.map(sighting),
-      flight: flight.map(sighting),
-      launch: launch && {
-        ...launch,
-        velocity: { x: launch.velocity.x * step, y: launch.velocity.y * step },
-        gravity: launch.gravity * step,
-      },
+    releaseSec: shot.releaseSec,
+    timeScale: shot.timeScale,
+    ball: inFramePixels(shot, stills[0]!.step),
+    cameraShifts: shifts.map((shift) => minus(shift, shifts[0]!)),
+  };
+}
+
+function findShot(stills: Still[]): Shot | NoShotReason {
+  const run = findFlight(stills);
+  const inSight = evidenceFor(run) >= LEAST_FLIGHT_EVIDENCE ? shotInSight(stills, run) : 'no_ball';
+  return typeof inSight === 'string' ? shotOutOfSight(stills) : inSight;
+}
+
+function inFramePixels({ radius, held, flight, launch }: Shot, step: number): BallTrack {
+  const sighting = (spot: Spot): BallSighting => ({ sec: spot.still.sec, ...toFrame(spot.still, spot) });
+  return {
+    radius: radius * step,
+    held: held.map(sighting),
+    flight: flight.map(sighting),
+    launch: launch && {
+      velocity: { x: launch.velocityAt(0).x * step, y: launch.velocityAt(0).y * step },
+      gravity: launch.gravity.value * step,
+      angleErrorDeg: launch.angleErrorDeg,
     },
   };
 }

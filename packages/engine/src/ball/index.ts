@@ -1,1 +1,2 @@
-export { followBall, type BallFinding, type BallWindow, type NoShotReason } from './follow-ball.ts';
+export { followBall, type BallFinding, type BallWindow } from './follow-ball.ts';
+export type { NoShotReason } from './shot.ts';

@@ -14,6 +14,7 @@ export interface Still {
   picture: Thumbnail;
   wrists: Point[];
   shoulders: Point;
+  shoulderWidth: number;
   head: Point;
   /** The frame itself, its pixels per thumbnail pixel, and the camera's shift in its pixels. */
   frame: Frame;
@@ -24,6 +25,11 @@ export interface Still {
 /** The ball's centre in one of the stills. */
 export interface Spot extends Point {
   still: Still;
+}
+
+/** A place that may be the ball, and how much it looks like one. */
+export interface Blob extends Spot {
+  score: number;
 }
 
 const NO_SHIFT = { x: 0, y: 0 };
@@ -50,6 +56,7 @@ export function makeStills(frames: readonly Frame[], poses: readonly ShooterPose
       picture: shrink(frame, step, shift, 'rgb'),
       wrists: WRISTS.map((wrist) => body[wrist]!),
       shoulders: between(body, SHOULDERS),
+      shoulderWidth: distance(body[SHOULDERS[0]]!, body[SHOULDERS[1]]!),
       head: between(body, EARS),
       frame,
       step,

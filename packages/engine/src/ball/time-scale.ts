@@ -13,11 +13,12 @@ const LARGEST_GRAVITY_ERROR = 0.25;
  * Real seconds per second of the file, from a flight fitted with gravity left free. Slow motion needs both a slow
  * ball and a slow fall: a close shot is also slow, and one toward the camera also seems to fall slowly.
  */
-export function findTimeScale({ velocity, acceleration, accelerationError }: Path): number | null {
-  const speed = Math.hypot(velocity.x, velocity.y) / USUAL_LAUNCH_SPEED;
-  const [gravity, error] = [acceleration.y / USUAL_GRAVITY, accelerationError.y / USUAL_GRAVITY];
+export function findTimeScale(path: Path): number | null {
+  const { x, y } = path.velocityAt(0);
+  const speed = Math.hypot(x, y) / USUAL_LAUNCH_SPEED;
+  const [gravity, error] = [path.gravity.value / USUAL_GRAVITY, path.gravity.error / USUAL_GRAVITY];
   if (speed > SLOW_SPEED.perhaps) return 1;
-  if (gravity + error > SLOW_GRAVITY && speed > SLOW_SPEED.surely) return 1;
+  if (speed > SLOW_SPEED.surely && gravity + 2 * error > SLOW_GRAVITY) return 1;
   if (error > LARGEST_GRAVITY_ERROR * gravity) return null;
   if (gravity > SLOW_GRAVITY) return 1;
   const scale = Math.sqrt(gravity);

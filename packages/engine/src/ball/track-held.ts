@@ -1,11 +1,10 @@
 import { distance, minus, ramp } from '../body/geometry.ts';
 import { colourMatch, type BallColours } from './ball-colours.ts';
-import type { Blob } from './find-flight.ts';
 import { novelty } from './novelty.ts';
 import { roundness } from './roundness.ts';
 import { blur, discContrast, emptyMap, findPeaks } from './score-map.ts';
-import { distanceToHands, type Still } from './stills.ts';
-import { boxAround, overlap, type Thumbnail } from './thumbnail.ts';
+import { distanceToHands, type Blob, type Still } from './stills.ts';
+import { boxAround, indexIn, overlap, type Thumbnail } from './thumbnail.ts';
 import { FINGERTIP_REACH, STATURE } from './units.ts';
 
 export interface BallLook {
@@ -16,7 +15,16 @@ export interface BallLook {
   without: Thumbnail[];
 }
 
-const SEARCH_REACH = 1.7 * FINGERTIP_REACH;
+export interface HeldBlob extends Blob {
+  roundness: number;
+}
+
+/** The score that a ball reaches when it is clear of the body, and that empty hands do not. */
+export const SURELY_A_BALL = 0.85;
+/** A sighting that scores less than this share of the ball's best is a hand or a shadow. */
+export const CONVINCING_SHARE = 0.72;
+
+const SEARCH_REACH = 1.4 * FINGERTIP_REACH;
 const HEAD_RADIUS = 0.06 * STATURE;
 /** A sighting must score more than this to beat calling the ball unseen. */
 const UNSEEN_SCORE = 0.45;
@@ -24,7 +32,7 @@ const LOSING_COST = 0.25;
 const SLIP_COST = 0.3;
 
 /** The places near the hands that look most like the ball. */
-function candidatesIn(still: Still, { radius, colours, without }: BallLook): Blob[] {
+function candidatesIn(still: Still, { radius, colours, without }: BallLook): HeldBlob[] {
   const { picture } = still;
   const box = overlap(picture, boxAround(still.wrists, SEARCH_REACH + radius));
   const round = roundness(picture, box, radius).values;
@@ -46,7 +54,7 @@ function candidatesIn(still: Still, { radius, colours, without }: BallLook): Blo
     for (let x = box.x; x < box.x + box.width; x++, at++) {
       const look = round[at]! + (filled && distinct ? (filled[at]! + distinct[at]!) / 2 : 0.3);
       if (look < UNSEEN_SCORE / 2) continue;
-      const inReach = ramp(distanceToHands(still, { x, y }), SEARCH_REACH, FINGERTIP_REACH);
+      const inReach = ramp(distanceToHands(still, { x, y }), SEARCH_REACH, 0.85 * FINGERTIP_REACH);
       const offHead = 0.5 + 0.5 * ramp(distance(still.head, { x, y }), 0.5 * HEAD_RADIUS, 1.3 * HEAD_RADIUS);
       map.values[at] = look * (0.6 + 0.4 * moved[at]!) * Math.sqrt(inReach) * offHead;
     }
@@ -54,6 +62,7 @@ function candidatesIn(still: Still, { radius, colours, without }: BallLook): Blo
   return findPeaks(map, { least: UNSEEN_SCORE / 2, spacing: 0.6 * radius, most: 6 }).map((peak) => ({
     ...peak,
     still,
+    roundness: round[indexIn(box, Math.round(peak.x), Math.round(peak.y))]!,
   }));
 }
 
@@ -65,13 +74,13 @@ function slip(from: Blob, to: Blob): number {
 
 interface Trail {
   /** Null where the ball is unseen. */
-  blob: Blob | null;
+  blob: HeldBlob | null;
   total: number;
   before: Trail | null;
 }
 
 /** The ball in the hands: the run of sightings that looks most like it and moves most like them (Viterbi's method). */
-export function trackHeld(stills: Still[], look: BallLook): Blob[] {
+export function trackHeld(stills: Still[], look: BallLook): HeldBlob[] {
   const stepCost = (from: Blob | null, to: Blob | null) => {
     if (from && to) return SLIP_COST * (slip(from, to) / look.radius) ** 2;
     return from === to ? 0 : LOSING_COST;
@@ -92,7 +101,7 @@ export function trackHeld(stills: Still[], look: BallLook): Blob[] {
     );
   }
 
-  const held: Blob[] = [];
+  const held: HeldBlob[] = [];
   for (let trail: Trail | null = bestOf(trails); trail; trail = trail.before) if (trail.blob) held.unshift(trail.blob);
   return held;
 }

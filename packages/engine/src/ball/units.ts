@@ -8,10 +8,18 @@ export const STATURE = 88;
 export const USUAL_RADIUS = 0.066 * STATURE;
 
 /** From the wrist to the ball's centre as it leaves the fingertips. */
-export const FINGERTIP_REACH = 0.135 * STATURE;
+export const FINGERTIP_REACH = 0.165 * STATURE;
 
-/** Per real second squared, for a player of 1.75 m. From 1.35 m to 2.1 m it is within 30% of this. */
-export const USUAL_GRAVITY = (9.81 / 1.75) * STATURE;
+/** The same from the shoulders: with a bent or foreshortened arm, usually, and at full stretch. */
+export const ARM_REACH = { short: 0.3 * STATURE, usual: 0.44 * STATURE, full: 0.56 * STATURE };
 
-/** Per real second: 6.5 m/s, a shot from about the free-throw line. */
+/** Per real second squared, for a player of 1.8 m. From 1.4 m to 2.1 m it is within 30% of this. */
+export const USUAL_GRAVITY = (9.81 / 1.8) * STATURE;
+
+/** Per real second: a shot from about the free-throw line. */
 export const USUAL_LAUNCH_SPEED = 3.7 * STATURE;
+
+/** A shot's shape is the same at any playback speed, so its speed on the file's clock tells the gravity to expect. */
+export function gravityAtSpeed(speed: number): number {
+  return USUAL_GRAVITY * Math.min(1, (speed / USUAL_LAUNCH_SPEED) ** 2);
+}

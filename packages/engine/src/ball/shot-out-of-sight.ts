@@ -1,0 +1,88 @@
+import { between, distance } from '../body/geometry.ts';
+import { findRelease } from './find-release.ts';
+import { centreOnOutline } from './fit-outline.ts';
+import { learnLook } from './learn-look.ts';
+import { atBestIn, liftUpTo, topOfRaise } from './lift.ts';
+import type { NoShotReason, Shot } from './shot.ts';
+import { higherWrist, type Spot, type Still } from './stills.ts';
+import { depthInside } from './thumbnail.ts';
+import { CONVINCING_SHARE, SURELY_A_BALL, trackHeld, type HeldBlob } from './track-held.ts';
+import { STATURE, USUAL_RADIUS } from './units.ts';
+
+/** Clasped hands are about as large as a ball, but not this round. */
+const PLAINLY_ROUND = 0.55;
+/** The ball is taken to have left by the picture's edge if its pace would take it there in this many frames. */
+const FRAMES_TO_EDGE = 4;
+/** A ball in a hand this far inside the picture would show. */
+const HAND_IN_VIEW = 0.12 * STATURE;
+const FEWEST_EMPTY_FRAMES = 5;
+/** Per second of the file. At the end of a lift in real time the ball rises faster. */
+const SLOW_LIFT = 0.9 * STATURE;
+
+/**
+ * With no room over the head there is no flight to see. A shot then shows as a ball that is lifted out of the picture
+ * by hands that are empty from then on.
+ */
+export function shotOutOfSight(stills: Still[]): Shot | NoShotReason {
+  const top = topOfRaise(stills);
+  const look = learnLook(stills, top, []);
+  const sightings = trackHeld(stills, look);
+  const lift = liftUpTo(stills, top);
+  const best = atBestIn(lift, sightings, ({ score }) => score);
+  if (best < SURELY_A_BALL) return 'no_ball';
+
+  const convincing = sightings.filter(({ score }) => score >= CONVINCING_SHARE * best);
+  const rise = lastRise(
+    stills,
+    convincing,
+    convincing.find(({ still, score }) => lift.includes(still) && score >= best)!,
+  );
+  const [earlier, last] = [rise.slice(-3)[0]!, rise.at(-1)!];
+  if (earlier === last || last.y > last.still.head.y - USUAL_RADIUS) return 'never_left_hands';
+
+  const ballAt = (sec: number) =>
+    between(earlier, last, (sec - earlier.still.sec) / (last.still.sec - earlier.still.sec));
+  const after = stills.slice(stills.indexOf(last.still) + 1);
+  const soon = after[FRAMES_TO_EDGE - 1];
+  if (!soon) return 'clip_ends';
+  const leaves = last.y < earlier.y && depthInside(soon.picture, ballAt(soon.sec)) < USUAL_RADIUS;
+  if (!leaves) return 'never_left_hands';
+  const inView = after.filter(showsHands);
+  if (inView.length < FEWEST_EMPTY_FRAMES) return after.length < 2 * FEWEST_EMPTY_FRAMES ? 'clip_ends' : 'no_headroom';
+  const holding = convincing.filter(({ still }) => inView.includes(still)).length;
+  if (inView.length - holding < Math.max(FEWEST_EMPTY_FRAMES, 3 * holding)) return 'never_left_hands';
+  if (!showsHands(soon) && atBestIn(lift, sightings, ({ roundness }) => roundness) < PLAINLY_ROUND) return 'no_ball';
+
+  const releaseSec = findRelease(stills, ballAt, last.still.sec);
+  if (releaseSec === null) return 'not_a_shot';
+  const held = sightings.filter(({ still }) => still.sec <= Math.min(releaseSec, last.still.sec));
+  return {
+    releaseSec,
+    timeScale: speedBetween(earlier, last) < SLOW_LIFT ? null : 1,
+    radius: look.radius,
+    held: held.map((blob) => centreOnOutline(blob, look.radius)),
+    flight: [],
+    launch: null,
+  };
+}
+
+/** The sightings from `first` on, for as long as the ball stays in sight and has not passed its highest. */
+function lastRise(stills: Still[], sightings: HeldBlob[], first: HeldBlob): HeldBlob[] {
+  const following = sightings.slice(sightings.indexOf(first));
+  const framesSinceLast = (index: number) =>
+    stills.indexOf(following[index]!.still) - stills.indexOf(following[index - 1]!.still);
+  const lost = following.findIndex(
+    (sighting, index) => index > 0 && framesSinceLast(index) > (sighting.y < sighting.still.head.y ? 1 : 4),
+  );
+  const unbroken = lost < 0 ? following : following.slice(0, lost);
+  const highest = Math.min(...unbroken.map(({ y }) => y));
+  return unbroken.slice(0, unbroken.findIndex(({ y }) => y === highest) + 1);
+}
+
+function showsHands(still: Still): boolean {
+  return depthInside(still.picture, higherWrist(still)) > HAND_IN_VIEW;
+}
+
+function speedBetween(from: Spot, to: Spot): number {
+  return distance(from, to) / (to.still.sec - from.still.sec);
+}
