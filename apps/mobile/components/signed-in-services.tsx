@@ -1,4 +1,5 @@
 import { AccountWorker } from '@/components/account/account-worker';
+import { AnalysisWorker } from '@/components/analysis/analysis-worker';
 import { PurchaseWorker } from '@/components/shop/purchase-worker';
 import { TrainingHost } from '@/components/training/training-host';
 import { TeamWorker } from '@/components/teams/team-worker';
@@ -8,6 +9,7 @@ export function SignedInServices() {
   return (
     <>
       <AccountWorker />
+      <AnalysisWorker />
       <PurchaseWorker />
       <TrainingHost />
       <TeamWorker />

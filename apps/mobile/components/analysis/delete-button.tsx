@@ -1,0 +1,29 @@
+import { isFinished, type Analysis } from '@shot-analysis/core';
+import { Button } from '@/components/ui';
+import { useDeleteAnalysis } from '@/hooks/use-analysis';
+import { messageOf } from '@/services/api';
+import { confirm } from '@/store/confirmation';
+import { notify } from '@/store/notice';
+import { goBack } from '@/utils/navigation';
+
+export function DeleteButton({ analysis }: { analysis: Analysis }) {
+  const deletion = useDeleteAnalysis(analysis);
+
+  async function ask() {
+    const message = isFinished(analysis)
+      ? 'Its video and scores are removed for good. The credit spent on it is not returned.'
+      : 'It is removed from your history. The credit that was returned stays yours.';
+    if (!(await confirm({ title: 'Delete this analysis?', message, confirmLabel: 'Delete' }))) return;
+    deletion.mutate(undefined, {
+      onSuccess() {
+        notify('Analysis deleted');
+        goBack();
+      },
+      onError: (error) => notify({ message: `Not deleted. ${messageOf(error)}`, tone: 'error' }),
+    });
+  }
+
+  return (
+    <Button label="Delete analysis" icon="trash-outline" variant="dangerLink" busy={deletion.isPending} onPress={ask} />
+  );
+}

@@ -1,0 +1,108 @@
+import {
+  REPLAY_BONES,
+  REPLAY_JOINTS,
+  sampleAt,
+  type Hand,
+  type Placement,
+  type Replay,
+  type Size,
+} from '@shot-analysis/core';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, G, Path } from 'react-native-svg';
+import { useColors } from '@/hooks/use-theme';
+
+export interface Layers {
+  skeleton: boolean;
+  ball: boolean;
+}
+
+interface ReplayOverlayProps {
+  replay: Replay;
+  hand: Hand;
+  /** On the video's own clock. */
+  sec: number;
+  stage: Size;
+  picture: Placement;
+  layers: Layers;
+}
+
+type Spot = { x: number; y: number };
+
+const lineThrough = (spots: Spot[]) => spots.map(({ x, y }, index) => `${index ? 'L' : 'M'}${x} ${y}`).join('');
+
+/** What the engine saw, drawn over the picture: the body with its shooting arm in gold, and the ball's flight. */
+export function ReplayOverlay({ replay, hand, sec, stage, picture, layers }: ReplayOverlayProps) {
+  const { media, onMedia, goldTop } = useColors();
+  const onStage = ([u = 0, v = 0]: number[]) => ({
+    x: picture.left + u * picture.width,
+    y: picture.top + v * picture.height,
+  });
+  const weight = Math.min(stage.width, stage.height) < 200 ? 1.5 : 2.5;
+
+  const frame = layers.skeleton ? sampleAt(replay.skeleton, sec) : undefined;
+  const joints = new Map(
+    REPLAY_JOINTS.flatMap((name, index) => (frame?.joints[index] ? [[name, onStage(frame.joints[index])]] : [])),
+  );
+  const isShootingArm = (joint: string) => joint === `${hand}Elbow` || joint === `${hand}Wrist`;
+  const bones = (ofShootingArm: boolean) =>
+    REPLAY_BONES.filter(([, to]) => isShootingArm(to) === ofShootingArm)
+      .map(([from, to]) => [joints.get(from), joints.get(to)])
+      .map(([from, to]) => (from && to ? lineThrough([from, to]) : ''))
+      .join('');
+
+  const flight = layers.ball ? replay.ballPath.filter((spot) => spot.inFlight) : [];
+  const ball = layers.ball ? sampleAt(replay.ballPath, sec) : undefined;
+  const ballSpot = ball && onStage(ball.at);
+
+  // A dark edge keeps each line visible on a white wall and on a wooden floor.
+  const edged = (path: string, colour: string, dashes?: number[]) =>
+    path ? (
+      <G strokeDasharray={dashes}>
+        <Path d={path} stroke={media} strokeOpacity={0.5} strokeWidth={weight + 2} />
+        <Path d={path} stroke={colour} strokeWidth={weight} />
+      </G>
+    ) : null;
+
+  return (
+    <View aria-hidden style={styles.overlay}>
+      <Svg width={stage.width} height={stage.height}>
+        <G fill="none" strokeLinecap="round" strokeLinejoin="round">
+          <G testID="ball-path">
+            {edged(lineThrough(flight.map(({ at }) => onStage(at))), goldTop, [0.1, weight * 3])}
+            {edged(lineThrough(flight.filter((spot) => spot.sec <= sec).map(({ at }) => onStage(at))), goldTop)}
+          </G>
+          {ballSpot && (
+            <Circle
+              testID="ball"
+              cx={ballSpot.x}
+              cy={ballSpot.y}
+              r={replay.ballRadius * picture.height + weight}
+              stroke={goldTop}
+              strokeWidth={weight}
+            />
+          )}
+          {edged(bones(false), onMedia)}
+          {edged(bones(true), goldTop)}
+          {[...joints].map(([name, { x, y }]) =>
+            name === 'nose' ? null : (
+              <Circle
+                key={name}
+                testID={name}
+                cx={x}
+                cy={y}
+                r={weight + 0.75}
+                fill={onMedia}
+                stroke={media}
+                strokeOpacity={0.6}
+              />
+            ),
+          )}
+        </G>
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+});
