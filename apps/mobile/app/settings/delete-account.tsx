@@ -1,7 +1,9 @@
-import { accountDeletionSchema } from '@shot-analysis/core';
+import { accountDeletionSchema, isLastCoach } from '@shot-analysis/core';
 import { AccountFormScreen } from '@/components/account/account-form-screen';
+import { TeamsAtStake } from '@/components/teams/teams-at-stake';
 import { FormField, Section, Text } from '@/components/ui';
 import { useZodForm } from '@/hooks/use-form';
+import { useTeams } from '@/hooks/use-teams';
 import { deleteAccount } from '@/services/session';
 import { confirm } from '@/store/confirmation';
 import { notify } from '@/store/notice';
@@ -9,11 +11,15 @@ import { useUser } from '@/store/session';
 
 export default function DeleteAccountScreen() {
   const user = useUser();
+  const teams = useTeams();
   const form = useZodForm(accountDeletionSchema, { password: '' });
   const submit = form.submit(async ({ password }) => {
+    // Asked afresh, since another coach may have left since this screen opened.
+    const { data: myTeams = [] } = await teams.refetch({ throwOnError: true });
+    const lostTeams = myTeams.filter(isLastCoach).map(({ name }) => ` ${name} is deleted too.`);
     const agreed = await confirm({
       title: 'Delete your account?',
-      message: 'Your videos and records will be erased. This cannot be undone.',
+      message: `Your videos and records will be erased.${lostTeams.join('')} This cannot be undone.`,
       confirmLabel: 'Delete for good',
     });
     if (!agreed) return;
@@ -32,6 +38,7 @@ export default function DeleteAccountScreen() {
         <Text>Your videos, scores, training log and chat messages are erased, and you leave your teams.</Text>
         <Text>Your plan and unused tokens are lost. Analyses that a coach gave you go back to the team.</Text>
       </Section>
+      <TeamsAtStake />
       <FormField
         control={form.control}
         name="password"

@@ -1,0 +1,77 @@
+import { assignmentFormSchema, type Team, type TeamMember } from '@shot-analysis/core';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { Controller, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { Button, Field, FormField, Sheet, Toggle } from '@/components/ui';
+import { SPACE } from '@/constants/layout';
+import { useZodForm } from '@/hooks/use-form';
+import { assignAnalyses } from '@/hooks/use-teams';
+import { notify } from '@/store/notice';
+import { countAnalyses } from '@/utils/credit-words';
+import { newId } from '@/utils/new-id';
+import { SubmitButton } from './submit-button';
+
+interface AssignSheetProps {
+  team: Team;
+  members: TeamMember[];
+  onClose: () => void;
+}
+
+export function AssignSheet({ team, members, onClose }: AssignSheetProps) {
+  // One id for the sheet, so that pressing Assign again after a lost reply moves nothing twice.
+  const [clientId] = useState(newId);
+  const form = useZodForm(assignmentFormSchema, { userIds: [], count: '1' });
+  const chosen = assignmentFormSchema.safeParse(useWatch({ control: form.control })).data;
+  const needed = chosen ? chosen.userIds.length * chosen.count : 0;
+  const balance = team.analysisBalance ?? 0;
+
+  const submit = form.submit(async (assignment) => {
+    await assignAnalyses(team.id, { ...assignment, clientId });
+    notify(`Assigned ${countAnalyses(assignment.userIds.length * assignment.count)}.`);
+    onClose();
+  });
+
+  return (
+    <Sheet
+      title="Assign analyses"
+      onClose={onClose}
+      dirty={form.dirty}
+      footer={<SubmitButton label="Assign" form={form} onPress={submit} />}
+    >
+      <Controller
+        control={form.control}
+        name="userIds"
+        render={({ field: { value: userIds, onChange }, fieldState }) => (
+          <Field label="Players" error={fieldState.error?.message}>
+            <View role="group" aria-label="Players" style={styles.players}>
+              {members.map(({ userId, displayName }) => {
+                const selected = userIds.includes(userId);
+                const toggle = () => onChange(selected ? userIds.filter((id) => id !== userId) : [...userIds, userId]);
+                return (
+                  <Toggle key={userId} label={displayName} selected={selected} onPress={toggle} style={styles.player} />
+                );
+              })}
+            </View>
+          </Field>
+        )}
+      />
+      <FormField
+        control={form.control}
+        name="count"
+        label="Analyses each"
+        hint={`${needed ? `That is ${needed} in all. ` : ''}The team has ${countAnalyses(balance)}.`}
+        keyboardType="number-pad"
+        selectTextOnFocus
+      />
+      {(balance === 0 || needed > balance) && (
+        <Button label="Buy a team pack" variant="link" compact onPress={() => router.dismissTo('/shop')} />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  players: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  player: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -1,0 +1,105 @@
+import { EVENT_KIND_LABELS, EVENT_KINDS, newEventSchema, type TeamEvent } from '@shot-analysis/core';
+import dayjs from 'dayjs';
+import { Controller } from 'react-hook-form';
+import { Button, DateTimeField, FormField, Sheet, ToggleGroup } from '@/components/ui';
+import { useAction } from '@/hooks/use-action';
+import { useZodForm } from '@/hooks/use-form';
+import { changeEvent, createEvent } from '@/hooks/use-schedule';
+import { confirm } from '@/store/confirmation';
+import { notify } from '@/store/notice';
+import { SubmitButton } from './submit-button';
+
+const KINDS = EVENT_KINDS.map((value) => ({ value, label: EVENT_KIND_LABELS[value] }));
+
+const TIMES = [
+  { name: 'startsAt', label: 'Start' },
+  { name: 'endsAt', label: 'End' },
+] as const;
+
+function fieldsOf(event?: TeamEvent) {
+  const tomorrowEvening = dayjs().add(1, 'day').hour(18).startOf('hour');
+  return {
+    title: event?.title ?? '',
+    kind: event?.kind ?? 'practice',
+    startsAt: event?.startsAt ?? tomorrowEvening.toISOString(),
+    endsAt: event?.endsAt ?? tomorrowEvening.add(90, 'minute').toISOString(),
+    location: event?.location ?? '',
+  };
+}
+
+interface EventSheetProps {
+  teamId: string;
+  /** Without one, the sheet makes a new event. */
+  event?: TeamEvent;
+  onClose: () => void;
+}
+
+export function EventSheet({ teamId, event, onClose }: EventSheetProps) {
+  const form = useZodForm(newEventSchema, fieldsOf(event));
+
+  const submit = form.submit(async (fields) => {
+    await (event ? changeEvent(event, fields) : createEvent(teamId, fields));
+    if (dayjs().isAfter(fields.endsAt)) notify('Saved. It has ended, so it is under Past.');
+    onClose();
+  });
+
+  const cancellation = useAction(async (existing: TeamEvent) => {
+    const message = 'It stays on the schedule, struck through.';
+    const question = { title: `Cancel ${existing.title}?`, message, confirmLabel: 'Cancel it', cancelLabel: 'Keep it' };
+    if (!existing.canceled && !(await confirm(question))) return;
+    await changeEvent(existing, { canceled: !existing.canceled });
+    onClose();
+  });
+
+  /** Moving the start keeps the event's length. */
+  function moveEndWith(newStart: Date) {
+    const { startsAt, endsAt } = form.getValues();
+    form.setValue('endsAt', dayjs(endsAt).add(dayjs(newStart).diff(startsAt), 'millisecond').toISOString());
+  }
+
+  return (
+    <Sheet
+      title={event ? 'Edit event' : 'New event'}
+      onClose={onClose}
+      dirty={form.dirty}
+      footer={<SubmitButton label="Save" form={form} onPress={submit} />}
+    >
+      <FormField control={form.control} name="title" label="Title" />
+      <Controller
+        control={form.control}
+        name="kind"
+        render={({ field }) => (
+          <ToggleGroup label="Kind" options={KINDS} value={field.value} onChange={field.onChange} />
+        )}
+      />
+      {TIMES.map(({ name, label }) => (
+        <Controller
+          key={name}
+          control={form.control}
+          name={name}
+          render={({ field, fieldState }) => (
+            <DateTimeField
+              label={label}
+              value={new Date(field.value)}
+              error={fieldState.error?.message}
+              onChange={(moment) => {
+                if (name === 'startsAt') moveEndWith(moment);
+                field.onChange(moment.toISOString());
+              }}
+            />
+          )}
+        />
+      ))}
+      <FormField control={form.control} name="location" label="Location (optional)" />
+      {event && (
+        <Button
+          label={event.canceled ? 'Restore event' : 'Cancel event'}
+          variant={event.canceled ? 'link' : 'dangerLink'}
+          compact
+          busy={cancellation.isPending}
+          onPress={() => cancellation.mutate(event)}
+        />
+      )}
+    </Sheet>
+  );
+}

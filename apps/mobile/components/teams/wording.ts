@@ -1,0 +1,34 @@
+import type { Team, TeamEvent } from '@shot-analysis/core';
+import dayjs from 'dayjs';
+import type { ColorName } from '@/constants/colors';
+import { countAnalyses } from '@/utils/credit-words';
+
+/** A change of score, or a dash where there is none to give. */
+export function describeChange(change: number | null): { text: string; tone: ColorName } {
+  if (change === null) return { text: '–', tone: 'muted' };
+  if (change === 0) return { text: '0', tone: 'ink' };
+  return change > 0 ? { text: `+${change}`, tone: 'green' } : { text: `−${-change}`, tone: 'red' };
+}
+
+export function describeLoss({ analysisBalance, unusedGrants }: Team): string {
+  const balance = `its balance of ${countAnalyses(analysisBalance ?? 0)}`;
+  const grants = `${unusedGrants ?? 0} assigned but not yet used`;
+  return `With the team go ${balance}, ${grants}, its schedule and its chat. Players keep their shots and scores.`;
+}
+
+const timeOf = (instant: string) => new Date(instant).toLocaleTimeString([], { hour: 'numeric', minute: '2-digit' });
+
+function dayAndTimeOf(instant: string): string {
+  const year = dayjs(instant).isSame(dayjs(), 'year') ? undefined : 'numeric';
+  const day = new Date(instant).toLocaleDateString([], { weekday: 'short', month: 'short', day: 'numeric', year });
+  return `${day}, ${timeOf(instant)}`;
+}
+
+/** In the viewer's time zone, as is `describeSentAt`. */
+export function describeSpan({ startsAt, endsAt }: TeamEvent): string {
+  return `${dayAndTimeOf(startsAt)} – ${dayjs(endsAt).isSame(startsAt, 'day') ? timeOf(endsAt) : dayAndTimeOf(endsAt)}`;
+}
+
+export function describeSentAt(instant: string): string {
+  return dayjs(instant).isSame(dayjs(), 'day') ? timeOf(instant) : dayAndTimeOf(instant);
+}
