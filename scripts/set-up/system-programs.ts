@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { createInterface } from 'node:readline/promises';
 import { execa } from 'execa';
-import { findPostgresFolder } from '../../apps/server/src/platform/postgres-programs.ts';
+import { findPostgresProgram } from '../../apps/server/src/platform/postgres-programs.ts';
 import { findChromium } from '../../e2e/support/chromium.ts';
 
 const isOnPath = (name: string) =>
@@ -10,7 +10,11 @@ const isOnPath = (name: string) =>
 
 const PROGRAMS = {
   ffmpeg: { isPresent: () => isOnPath('ffmpeg') && isOnPath('ffprobe'), apt: 'ffmpeg', brew: 'ffmpeg' },
-  PostgreSQL: { isPresent: () => findPostgresFolder() !== undefined, apt: 'postgresql', brew: 'postgresql@17' },
+  PostgreSQL: {
+    isPresent: () => findPostgresProgram('initdb') !== undefined,
+    apt: 'postgresql',
+    brew: 'postgresql@17',
+  },
   Chromium: { isPresent: () => findChromium() !== undefined, apt: 'chromium', brew: 'google-chrome' },
 };
 export type Program = keyof typeof PROGRAMS;

@@ -45,13 +45,13 @@ export async function beatHeartbeat({ db }: Services, claim: Claim): Promise<boo
   return rowCount === 1;
 }
 
-/** Hands the analysis back for another attempt. */
+/** Hands the analysis back for another attempt, later each time so that a short outage can pass. */
 export function releaseClaim({ db }: Services, claim: Claim): Promise<void> {
   return transact(db, async (tx) => {
     await tx
       .update(analyses)
       .set({ heartbeatAt: new Date(0) })
       .where(stillHeld(claim));
-    await enqueue(tx, 'analyze_shot', { analysisId: claim.id }, claim.id);
+    await enqueue(tx, 'analyze_shot', { analysisId: claim.id }, { key: claim.id, delaySec: claim.attempt ** 2 });
   });
 }

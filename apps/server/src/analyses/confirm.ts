@@ -61,6 +61,6 @@ export function queueAnalysis(
       .update(analyses)
       .set({ ...movedTo('queued', now), creditSource, teamId, durationSec, queuedAt: now, heartbeatAt: sql`now()` })
       .where(eq(analyses.id, analysisId));
-    await enqueue(tx, 'analyze_shot', { analysisId }, analysisId);
+    await enqueue(tx, 'analyze_shot', { analysisId }, { key: analysisId });
   });
 }

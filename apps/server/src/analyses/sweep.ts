@@ -40,7 +40,7 @@ function requeueUnattended({ db }: Services): Promise<void> {
       .where(and(isRunning, heartbeatHasStopped))
       .for('no key update', { skipLocked: true });
     for (const { id } of unattended) {
-      await enqueue(tx, 'analyze_shot', { analysisId: id }, id);
+      await enqueue(tx, 'analyze_shot', { analysisId: id }, { key: id });
       // A long queue is looked at again in a while, not at every sweep.
       await tx
         .update(analyses)

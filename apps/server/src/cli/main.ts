@@ -8,6 +8,8 @@ const COMMANDS: Record<string, () => Promise<Command>> = {
   analyze: async () => (await import('./analyze.ts')).analyzeCommand,
   grant: async () => (await import('./grant.ts')).grantCommand,
   'reset-password': async () => (await import('./reset-password.ts')).resetPasswordCommand,
+  backup: async () => (await import('./backup.ts')).backupCommand,
+  restore: async () => (await import('./backup.ts')).restoreCommand,
 };
 
 const program = new Command('shot-analysis').description('Basketball shot analysis: server, worker and tools');

@@ -24,18 +24,24 @@ export async function openDatabase(url: string, log: Log): Promise<Database> {
   pool.on('error', noteLostConnection);
   pool.on('connect', (client) => client.on('error', noteLostConnection));
 
-  const lockHolder = await pool.connect().catch((error: NodeJS.ErrnoException) => {
+  await pool.query('select 1').catch((error: NodeJS.ErrnoException) => {
     throw new OperatorError(`Cannot connect to the database: ${error.message || error.code}.`);
   });
   const db = drizzle(pool, { casing: 'snake_case' });
+  await migrateDatabase(db, log);
+  return db;
+}
+
+/** Processes that start together take turns. */
+export async function migrateDatabase(db: Database, log: Log): Promise<void> {
+  const lockHolder = await db.$client.connect();
   try {
     await lockHolder.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
     await migrate(db, { migrationsFolder: MIGRATIONS_FOLDER });
-    await runMigrations({ pgPool: pool, logger: queueLogger(log) });
+    await runMigrations({ pgPool: db.$client, logger: queueLogger(log) });
   } finally {
     lockHolder.release(true);
   }
-  return db;
 }
 
 /** PostgreSQL's error code for a failed query. */

@@ -12,10 +12,11 @@ export async function enqueue<Name extends keyof JobPayloads>(
   db: Queryable,
   name: Name,
   payload: JobPayloads[Name],
-  key: string,
+  { key, delaySec = 0 }: { key: string; delaySec?: number },
 ): Promise<void> {
   await db.execute(
     sql`select graphile_worker.add_job(${name}, ${JSON.stringify(payload)}::json,
+      run_at := now() + make_interval(secs => ${delaySec}),
       max_attempts := 1, job_key := ${key}, job_key_mode := 'preserve_run_at')`,
   );
 }

@@ -33,6 +33,7 @@ export async function openServices(
   await mkdir(config.dataDir, { recursive: true }).catch((error: Error) => {
     throw new OperatorError(`DATA_DIR cannot be created: ${error.message}`);
   });
+  const storage = await openStorage(config);
   const { databaseUrl, cluster } = await locateDatabase(config);
   const db = await openDatabase(databaseUrl, log);
   return {
@@ -42,13 +43,18 @@ export async function openServices(
     db,
     databaseUrl,
     cluster,
-    storage: diskStorage(join(config.dataDir, 'files')),
+    storage,
     signingSecret: await loadSigningSecret(db),
     async close() {
       await db.$client.end();
       await cluster?.release();
     },
   };
+}
+
+async function openStorage({ s3, dataDir }: Config): Promise<Storage> {
+  // The S3 library is large, so it is loaded only where it is used.
+  return s3 ? (await import('./s3-storage.ts')).openS3Storage(s3) : diskStorage(join(dataDir, 'files'));
 }
 
 async function locateDatabase({ databaseUrl, dataDir }: Config) {

@@ -3,7 +3,7 @@
  * that list only in the transaction that gives it an owner; a record that lets go of a file lists it again.
  */
 import { randomUUID } from 'node:crypto';
-import { inArray, lte } from 'drizzle-orm';
+import { inArray, lte, sql } from 'drizzle-orm';
 import { HOUR, shifted } from './clock.ts';
 import { transact, type Queryable, type Transaction } from './database.ts';
 import type { Services } from './services.ts';
@@ -12,6 +12,9 @@ import { looseFiles } from './tables.ts';
 const ADOPTION_WINDOW = HOUR;
 const REMOVAL_BATCH = 200;
 const AT_ONCE = new Date(0);
+
+/** A backup holds this advisory lock, and no file is removed while it does. */
+export const FILE_REMOVAL_LOCK = 18_181;
 
 /** Stores a file under a new key. It is removed again unless `adoptFiles` claims it within the hour. */
 export async function storeFile({ db, storage, clock }: Services, localPath: string, extension: string) {
@@ -40,6 +43,8 @@ export async function discardFiles(db: Queryable, keys: string[]): Promise<void>
 /** Never throws: what it cannot remove now stays listed for the next sweep. */
 export async function removeLooseFiles({ db, storage, clock, log }: Services): Promise<void> {
   const removeBatch = async (tx: Transaction) => {
+    const lock = await tx.execute(sql`select pg_try_advisory_xact_lock_shared(${FILE_REMOVAL_LOCK}) as taken`);
+    if (!lock.rows[0]?.taken) return 0;
     const due = await tx
       .select()
       .from(looseFiles)
