@@ -225,3 +225,44 @@ test('an unknown address leads back to the start', async ({ phone, page }) => {
   await button(page, 'Go to the start').click();
   await expect(welcome(page)).toBeVisible();
 });
+
+test('unsynced work outlives a forced sign-out, and a chosen one warns before erasing it', async ({
+  server,
+  phone,
+  page,
+}) => {
+  const user = await server.signUp();
+  await phone.signIn(user, '/training');
+  await page.route('**/training-entries/*', (route) =>
+    route.fulfill({ status: 503, json: { code: 'unavailable', message: 'Later.' } }),
+  );
+  await button(page, 'Log training').first().click();
+  await choice(page, '30 minutes').click();
+  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await server.guest.post('/auth/signout', { refreshToken: (await storedTokens(page)).refreshToken });
+  await phone.restart();
+  await welcome(page).click();
+  await field(page, 'Email').fill(user.email);
+  await field(page, 'Password').fill(user.password);
+  await button(page, 'Sign in').click();
+  await expect(homeTab(page)).toBeVisible();
+
+  await button(page, 'Settings').click();
+  await button(page, 'Sign out').click();
+  await expect(page.getByRole('dialog')).toContainText('Not yet synced: 1 training entry.');
+  await button(page, 'Sign out and erase').click();
+  await expect(welcome(page)).toBeVisible();
+  await expect.poll(async () => (await storedKeys(page)).filter((key) => key.startsWith('user/'))).toEqual([]);
+});
+
+test('a screen that breaks offers a way back in', async ({ server, phone, page }) => {
+  await page.route(`${server.url}/teams`, (route) => route.fulfill({ json: { items: [null] } }));
+  await phone.signIn(await server.signUp(), '/teams');
+  await expect(page.getByText('Something went wrong', { exact: true })).toBeVisible();
+  await screenshot(page, 'crash');
+  await page.unrouteAll();
+  await button(page, 'Try again').click();
+  await expect(homeTab(page)).toBeVisible();
+});

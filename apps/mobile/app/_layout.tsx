@@ -1,7 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
-import { StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SignedInServices } from '@/components/signed-in-services';
@@ -10,6 +10,7 @@ import { NoticeHost } from '@/components/ui/notice-host';
 import { COLUMN_WIDTH } from '@/constants/layout';
 import { ThemeProvider } from '@/contexts/theme';
 import { useStartUp } from '@/hooks/use-start-up';
+import { themedStyles } from '@/hooks/use-theme';
 import { queryClient } from '@/services/query-client';
 import { useSession } from '@/store/session';
 
@@ -20,7 +21,7 @@ export default function RootLayout() {
   return (
     <ThemeProvider>
       <QueryClientProvider client={queryClient}>
-        <GestureHandlerRootView style={styles.column}>
+        <Column>
           <KeyboardProvider>
             <BottomSheetModalProvider>
               <Routes />
@@ -28,7 +29,7 @@ export default function RootLayout() {
             <NoticeHost />
             <ConfirmationHost />
           </KeyboardProvider>
-        </GestureHandlerRootView>
+        </Column>
       </QueryClientProvider>
     </ThemeProvider>
   );
@@ -57,6 +58,18 @@ function Routes() {
   );
 }
 
-const styles = StyleSheet.create({
-  column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: COLUMN_WIDTH, overflow: 'hidden' },
-});
+function Column({ children }: { children: ReactNode }) {
+  return <GestureHandlerRootView style={useStyles().column}>{children}</GestureHandlerRootView>;
+}
+
+const useStyles = themedStyles((colors) => ({
+  column: {
+    flex: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    overflow: 'hidden',
+    // Lies outside the column, so it shows only in a wide window.
+    boxShadow: `0 0 0 1px ${colors.divider}`,
+  },
+}));

@@ -2,7 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { themedStyles } from '@/hooks/use-theme';
-import { Text } from './text';
+import { Detail, Text } from './text';
 
 export interface FieldProps {
   label: string;
@@ -18,11 +18,7 @@ export function Field({ label, hint, error, children }: Partial<FieldProps> & { 
       {label ? <Text weight="medium">{label}</Text> : null}
       {children}
       <ErrorText message={error} />
-      {hint && !error ? (
-        <Text variant="detail" tone="muted">
-          {hint}
-        </Text>
-      ) : null}
+      {!error && <Detail text={hint} />}
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { themedStyles } from '@/hooks/use-theme';
 import { Card } from './card';
-import { Text } from './text';
+import { Detail, Text } from './text';
 
 export function Avatar({ name, size = 50 }: { name: string; size?: number }) {
   const styles = useStyles();
@@ -39,11 +39,7 @@ export function PersonRow({ name, detail, badge, children, onPress }: PersonRowP
           </Text>
           {badge}
         </View>
-        {detail ? (
-          <Text variant="detail" tone="muted">
-            {detail}
-          </Text>
-        ) : null}
+        <Detail text={detail} />
       </View>
       {children}
     </Card>

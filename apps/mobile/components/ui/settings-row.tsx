@@ -4,7 +4,7 @@ import type { ColorName } from '@/constants/colors';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { themedStyles, useColors } from '@/hooks/use-theme';
 import { Icon } from './icon';
-import { Text } from './text';
+import { Detail, Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
 
 interface RowProps extends Omit<TouchableProps, 'children'> {
@@ -20,11 +20,7 @@ function Row({ label, detail, tone, children, ...props }: RowProps & { tone?: Co
         <Text variant="row" tone={tone}>
           {label}
         </Text>
-        {detail ? (
-          <Text variant="detail" tone="muted">
-            {detail}
-          </Text>
-        ) : null}
+        <Detail text={detail} />
       </View>
       {children}
     </>

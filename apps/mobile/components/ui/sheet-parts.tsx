@@ -16,6 +16,9 @@ import { IconButton } from './button';
 import { Glass } from './glass';
 import { Text } from './text';
 
+/** A first guess at the footer's height, so that the usual sheet need not resize as it rises. */
+const ONE_BUTTON_FOOTER = 81;
+
 interface Frame {
   title: string;
   footer: ReactNode;
@@ -24,7 +27,7 @@ interface Frame {
 
 /** The library takes these parts as components. They are made once and fed by a store, or each render would remount them. */
 export function createSheetParts(first: Frame) {
-  const frame = createStore(() => ({ ...first, released: false }));
+  const frame = createStore(() => ({ ...first, released: false, footerHeight: ONE_BUTTON_FOOTER }));
 
   function Container({ children }: { children?: ReactNode }) {
     const title = useStore(frame, (state) => state.title);
@@ -82,7 +85,12 @@ export function createSheetParts(first: Frame) {
     if (!footer) return null;
     return (
       <BottomSheetFooter {...props}>
-        <View style={[styles.footer, { paddingBottom: SPACE.md + (covered ? 0 : bottom) }]}>{footer}</View>
+        <View
+          onLayout={({ nativeEvent }) => frame.setState({ footerHeight: nativeEvent.layout.height })}
+          style={[styles.footer, { paddingBottom: SPACE.md + (covered ? 0 : bottom) }]}
+        >
+          {footer}
+        </View>
       </BottomSheetFooter>
     );
   }
@@ -117,5 +125,12 @@ const useStyles = themedStyles((colors) => ({
   handle: { alignSelf: 'center', width: 36, height: 4, borderRadius: RADIUS.round, backgroundColor: colors.outline },
   titleRow: { flexDirection: 'row', alignItems: 'center', paddingLeft: TOUCH_TARGET },
   title: { flex: 1 },
-  footer: { gap: SPACE.sm, paddingHorizontal: SPACE.xl, paddingTop: SPACE.md, backgroundColor: colors.page },
+  footer: {
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.xl,
+    paddingTop: SPACE.md,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.page,
+  },
 }));

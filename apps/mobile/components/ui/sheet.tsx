@@ -2,6 +2,7 @@ import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 import { MOTION, SPACE } from '@/constants/layout';
 import { confirmDiscard } from '@/store/confirmation';
 import { createSheetParts } from './sheet-parts';
@@ -31,6 +32,8 @@ export function Sheet({ title, onClose, dirty, footer, children }: SheetProps) {
 
   const [{ frame, ...parts }] = useState(() => createSheetParts({ title, footer, requestClose }));
   useLayoutEffect(() => frame.setState({ title, footer, requestClose }));
+  // The library's own allowance for a footer is a padding, whose change a browser does not report as a new size.
+  const footerHeight = useStore(frame, (state) => state.footerHeight);
   useCloseRequest(requestClose);
 
   useEffect(() => {
@@ -59,13 +62,13 @@ export function Sheet({ title, onClose, dirty, footer, children }: SheetProps) {
       // With no ref left, the owner has closed it already and may have opened another.
       onDismiss={() => modal.current && onClose()}
     >
-      <BottomSheetScrollView enableFooterMarginAdjustment={Boolean(footer)} keyboardShouldPersistTaps="handled">
-        <View style={[styles.content, !footer && { paddingBottom: bottom + SPACE.xl }]}>{children}</View>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View style={[styles.content, { paddingBottom: SPACE.xl + (footer ? footerHeight : bottom) }]}>{children}</View>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACE.lg, paddingHorizontal: SPACE.xl, paddingTop: SPACE.sm, paddingBottom: SPACE.md },
+  content: { gap: SPACE.lg, paddingHorizontal: SPACE.xl, paddingTop: SPACE.sm },
 });

@@ -9,7 +9,7 @@ import { Button, type ButtonProps } from './button';
 import { Card } from './card';
 import { Icon, type IconName } from './icon';
 import { Skeleton } from './skeleton';
-import { Text } from './text';
+import { Detail, Text } from './text';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -61,11 +61,7 @@ export function Banner({ icon, title, message, tone = 'ink', action }: BannerPro
         <Text weight="medium" tone={tone}>
           {title}
         </Text>
-        {message ? (
-          <Text variant="detail" tone="muted">
-            {message}
-          </Text>
-        ) : null}
+        <Detail text={message} />
       </View>
       {action && <Button variant="outline" compact {...action} />}
     </Card>

@@ -29,3 +29,13 @@ export function Text({ variant = 'body', tone = 'ink', weight, center, style, ..
     />
   );
 }
+
+/** The grey line under a title. Draws nothing without text. */
+export function Detail({ text }: { text?: string }) {
+  if (!text) return null;
+  return (
+    <Text variant="detail" tone="muted">
+      {text}
+    </Text>
+  );
+}
