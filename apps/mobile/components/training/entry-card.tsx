@@ -1,4 +1,4 @@
-import { formatMinutes, TRAINING_TYPE_LABELS, type LocalDate, type TrainingType } from '@shot-analysis/core';
+import { TRAINING_TYPE_LABELS, type LocalDate, type TrainingType } from '@shot-analysis/core';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Card, Icon, IconButton, Text, Touchable, type IconName } from '@/components/ui';
@@ -17,16 +17,15 @@ interface EntryCardProps {
 
 export const EntryCard = memo(function EntryCard({ entry, today, onEdit, onDelete }: EntryCardProps) {
   const type = TRAINING_TYPE_LABELS[entry.type];
-  const minutes = formatMinutes(entry.minutes);
+  const minutes = `${entry.minutes} min`;
   const day = dayLabel(entry.date, today);
-  const name = `${type}, ${minutes}, ${day}`;
   const status = entry.refusal ? 'Needs fixing' : entry.pending ? 'Pending' : null;
 
   return (
     <Card style={styles.card}>
       <Touchable
         feedback="card"
-        aria-label={[`Edit ${name}`, status, entry.refusal, entry.notes].filter(Boolean).join(', ')}
+        accessibilityHint="Edits this entry"
         onPress={() => onEdit(entry)}
         style={[styles.body, !onDelete && styles.fullWidth]}
       >
@@ -55,7 +54,7 @@ export const EntryCard = memo(function EntryCard({ entry, today, onEdit, onDelet
       {onDelete && (
         <IconButton
           icon="trash-outline"
-          label={`Delete ${name}`}
+          label={`Delete ${type}, ${minutes}, ${day}`}
           tone="muted"
           onPress={() => onDelete(entry)}
           style={styles.delete}

@@ -33,7 +33,7 @@ export function MinutesChart({ weeks, today }: { weeks: StreakWeek[]; today: Loc
       <View accessible role="img" aria-label={`Minutes per week. ${summary.join('. ')}`} style={styles.chart}>
         <View style={styles.top}>
           <Text variant="caption" tone="muted" style={styles.scale}>
-            {formatMinutes(topMinutes)} a week
+            {formatMinutes(topMinutes)}
           </Text>
           {TRAINING_TYPES.map((type) => (
             <View key={type} style={styles.key}>

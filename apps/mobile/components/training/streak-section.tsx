@@ -44,11 +44,7 @@ function StreakBody({ training }: { training: Training }) {
         </View>
       </View>
       <StreakStrip weeks={streak.weeks} today={today} onPressWeek={setOpenWeek} />
-      <Touchable
-        aria-label={status ? `Training log, ${status}` : 'Training log'}
-        onPress={() => router.push('/training')}
-        style={styles.row}
-      >
+      <Touchable onPress={() => router.push('/training')} style={styles.row}>
         <Text variant="row" style={styles.grow}>
           Training log
         </Text>
