@@ -1,6 +1,6 @@
 import type { CriterionResult, ScoredShot } from '@shot-analysis/core';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button, Icon, Text, Touchable } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { themedStyles } from '@/hooks/use-theme';
@@ -28,12 +28,14 @@ function Moment({ sec, onWatch, ...stage }: MomentProps & { sec: number }) {
   const styles = useStyles();
   const [still] = useState(() => createPlayback({ from: sec, to: sec }, sec));
   return (
-    <Touchable feedback="card" aria-label="Show this moment in the video" onPress={onWatch} style={styles.moment}>
+    <View style={styles.moment}>
       <ShotStage {...stage} playback={still} height={MOMENT_HEIGHT} label="The frame that was measured" />
-      <View style={styles.enlarge}>
-        <Icon name="expand" size={14} />
-      </View>
-    </Touchable>
+      <Touchable aria-label="Show this moment in the video" onPress={onWatch} style={styles.cover}>
+        <View style={styles.enlarge}>
+          <Icon name="expand" size={14} />
+        </View>
+      </Touchable>
+    </View>
   );
 }
 
@@ -77,13 +79,7 @@ const useStyles = themedStyles((colors) => ({
   detail: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
   evidence: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.lg },
   moment: { width: '44%' },
-  enlarge: {
-    position: 'absolute',
-    top: SPACE.xs,
-    right: SPACE.xs,
-    padding: SPACE.xs,
-    borderRadius: RADIUS.badge,
-    backgroundColor: colors.glass,
-  },
+  cover: { ...StyleSheet.absoluteFill, alignItems: 'flex-end', padding: SPACE.xs },
+  enlarge: { padding: SPACE.xs, borderRadius: RADIUS.badge, backgroundColor: colors.glass },
   drill: { gap: SPACE.xs },
 }));

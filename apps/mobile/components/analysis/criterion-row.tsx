@@ -24,13 +24,12 @@ export function CriterionRow({ row, rank, isFirst, onPress, detail, onOpened }: 
   const { tone, word } = statusOf(row);
   const name = CRITERION_LABELS[row.criterion];
   const status = row.confidence === 'estimated' ? `${word} · Estimated` : word;
-  const spoken = `${rank ? `Fix ${rank}: ` : ''}${name}, ${row.score} out of ${MAX_CRITERION_SCORE}, ${status}. ${row.note}`;
 
   return (
     <View ref={self} collapsable={false} role="listitem" style={rank ? styles.card : !isFirst && styles.ruled}>
       <Touchable
         feedback="card"
-        aria-label={spoken}
+
         aria-expanded={Boolean(detail)}
         onPress={onPress}
         style={styles.summary}

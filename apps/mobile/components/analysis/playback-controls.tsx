@@ -29,7 +29,7 @@ export function PlaybackControls({ playback, fps, markers, children }: PlaybackC
     <View>
       <Timeline playback={playback} markers={markers} />
       <View style={styles.transport}>
-        <RoundSwitch label="Half speed" face={{ text: '0.5×' }} on={slow} onPress={playback.toggleSlow} />
+        <RoundSwitch label="0.5× speed" face={{ text: '0.5×' }} on={slow} onPress={playback.toggleSlow} />
         <View style={styles.middle}>
           <IconButton icon="chevron-back" label="Previous frame" onPress={() => playback.nudge(-1 / fps)} />
           <IconButton

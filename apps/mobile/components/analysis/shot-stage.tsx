@@ -31,6 +31,8 @@ interface ShotStageProps {
   layers?: Layers;
 }
 
+const NOT_HERE = 'The video is not on this device';
+
 export const ALL_LAYERS: Layers = { skeleton: true, ball: true };
 
 /** A shot's video with its overlay. One placement positions both, so they cannot come apart. */
@@ -47,11 +49,17 @@ export function ShotStage(props: ShotStageProps) {
   );
 
   return (
-    <View accessible role="img" aria-label={label} onLayout={onLayout} style={[styles.stage, { height }]}>
+    <View
+      accessible
+      role="img"
+      aria-label={video === null ? `${label}. ${NOT_HERE}` : label}
+      onLayout={onLayout}
+      style={[styles.stage, { height }]}
+    >
       {video ? <Picture key={video} {...clock} video={video} fps={replay.fps} picture={picture} /> : null}
       {width > 0 && <LiveOverlay {...clock} {...{ replay, hand, picture, layers }} stage={{ width, height }} />}
       {video === undefined && <ActivityIndicator aria-hidden color={colors.onMedia} style={StyleSheet.absoluteFill} />}
-      {video === null && <Remark text="The video is not on this device" />}
+      {video === null && <Remark text={NOT_HERE} />}
     </View>
   );
 }

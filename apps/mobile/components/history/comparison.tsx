@@ -11,7 +11,7 @@ function Contender({ shot, name, leads }: { shot: FinishedAnalysis; name: string
   const when = `${shotDay(shot.createdAt)}, ${shotTime(shot.createdAt)}`;
   return (
     <Touchable
-      aria-label={`${name} shot, ${when}: ${shot.overallScore}`}
+      aria-label={`${name} shot: ${shot.overallScore}, ${when}`}
       onPress={() => router.push(`/result/${shot.id}`)}
       style={styles.column}
     >

@@ -1,12 +1,12 @@
 import type { Progress } from '@shot-analysis/core';
 import { router } from 'expo-router';
 import { useRef } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Line, Text as SvgText, G } from 'react-native-svg';
-import { Touchable } from '@/components/ui';
+import { PRESSED_OPACITY } from '@/constants/layout';
 import { TYPE } from '@/constants/typography';
 import { useMeasuredWidth } from '@/hooks/use-measured-width';
-import { useColors } from '@/hooks/use-theme';
+import { themedStyles, useColors } from '@/hooks/use-theme';
 import { shotDay } from '@/utils/analysis-words';
 import { ScoreLine, xOfShot, yOfScore, type Plot } from './score-line';
 
@@ -29,6 +29,7 @@ function axisOf(scores: number[], outOf: number) {
 
 /** A tap opens the nearest shot. */
 export function ProgressChart({ points, name, outOf }: ProgressChartProps) {
+  const styles = useStyles();
   const colors = useColors();
   const frame = useRef<View>(null);
   const { width, onLayout } = useMeasuredWidth();
@@ -57,40 +58,45 @@ export function ProgressChart({ points, name, outOf }: ProgressChartProps) {
       : `${name} over ${points.length} shots: from ${first.score} on ${shotDay(first.at)} to ${last.score} on ${shotDay(last.at)}. Best ${Math.max(...scores)}`;
 
   return (
-    <View ref={frame} collapsable={false} onLayout={onLayout}>
-      <Touchable feedback="card" aria-label={summary} onPress={openNearest} style={styles.chart}>
-        {width > 0 && (
-          <Svg width={width} height={CHART_HEIGHT} aria-hidden style={styles.drawing}>
-            {[plot.low, (plot.low + plot.high) / 2, plot.high].map((score) => (
-              <G key={score} transform={`translate(0 ${yOfScore(plot, score)})`}>
-                <Line x1={plot.left - 8} x2={width} stroke={colors.divider} />
-                <SvgText {...label} x={plot.left - 14} y={4} textAnchor="end">
-                  {score}
-                </SvgText>
-              </G>
-            ))}
-            {first !== last && (
-              <SvgText {...label} x={plot.left - 8} y={CHART_HEIGHT - 6}>
-                {shotDay(first.at)}
+    <View ref={frame} collapsable={false} onLayout={onLayout} style={styles.chart}>
+      {width > 0 && (
+        <Svg width={width} height={CHART_HEIGHT} aria-hidden style={styles.drawing}>
+          {[plot.low, (plot.low + plot.high) / 2, plot.high].map((score) => (
+            <G key={score} transform={`translate(0 ${yOfScore(plot, score)})`}>
+              <Line x1={plot.left - 8} x2={width} stroke={colors.divider} />
+              <SvgText {...label} x={plot.left - 14} y={4} textAnchor="end">
+                {score}
               </SvgText>
-            )}
-            <SvgText
-              {...label}
-              x={xOfShot(plot, points.length - 1, points.length) + MARGIN.right}
-              y={CHART_HEIGHT - 6}
-              textAnchor="end"
-            >
-              {shotDay(last.at)}
+            </G>
+          ))}
+          {first !== last && (
+            <SvgText {...label} x={plot.left - 8} y={CHART_HEIGHT - 6}>
+              {shotDay(first.at)}
             </SvgText>
-            <ScoreLine scores={scores} plot={plot} dotted={plot.width / points.length >= LEAST_DOT_GAP} />
-          </Svg>
-        )}
-      </Touchable>
+          )}
+          <SvgText
+            {...label}
+            x={xOfShot(plot, points.length - 1, points.length) + MARGIN.right}
+            y={CHART_HEIGHT - 6}
+            textAnchor="end"
+          >
+            {shotDay(last.at)}
+          </SvgText>
+          <ScoreLine scores={scores} plot={plot} dotted={plot.width / points.length >= LEAST_DOT_GAP} />
+        </Svg>
+      )}
+      <Pressable
+        role="button"
+        aria-label={summary}
+        onPress={openNearest}
+        style={({ pressed }) => [StyleSheet.absoluteFill, pressed && styles.pressed]}
+      />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   chart: { height: CHART_HEIGHT },
-  drawing: { pointerEvents: 'none' },
-});
+  drawing: { position: 'absolute' },
+  pressed: { backgroundColor: colors.page, opacity: 1 - PRESSED_OPACITY.button },
+}));

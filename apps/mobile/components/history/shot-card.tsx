@@ -31,12 +31,12 @@ function stateOf({ status, errorCode }: AnalysisSummary) {
 export const ShotCard = memo(function ShotCard({ analysis, selected, onPress }: ShotCardProps) {
   const state = stateOf(analysis);
   const [day, time] = [shotDay(analysis.createdAt), shotTime(analysis.createdAt)];
-  const verdict = state ? [state.label, state.detail].filter(Boolean).join('. ') : `Score ${analysis.overallScore}`;
+
   const choosing = selected !== undefined;
 
   return (
     <Card
-      aria-label={`Shot of ${day}, ${time}. ${verdict}`}
+      aria-label={`Shot of ${day}, ${state?.detail ?? time}: ${state?.label ?? `${analysis.overallScore} out of 100`}`}
       {...(choosing && { role: 'checkbox', 'aria-checked': selected })}
       onPress={() => onPress(analysis.id)}
       style={styles.card}

@@ -8,7 +8,7 @@ import { SPACE } from '@/constants/layout';
 import { useAnalysis } from '@/hooks/use-analysis';
 import { useMeasuredWidth } from '@/hooks/use-measured-width';
 import { themedStyles } from '@/hooks/use-theme';
-import { shotDay, spokenChange, toneOfChange } from '@/utils/analysis-words';
+import { shotDay, toneOfChange } from '@/utils/analysis-words';
 
 const SPARKLINE = { shots: 12, height: 56, inset: 6, leastRange: 10 };
 
@@ -47,17 +47,9 @@ export function LatestShot({ latest, points }: { latest: Point; points: Point[] 
   const fix = analysis && isFinished(analysis) ? topFixRows(analysis)[0] : undefined;
   const before = points.at(-2);
   const change = before && latest.score - before.score;
-  const spoken = [
-    `Latest score: ${latest.score}${change === undefined ? '' : `, ${spokenChange(change)}`}`,
-    ...(fix ? [`Top fix: ${CRITERION_LABELS[fix.criterion]}`, `Drill: ${fix.drillSteps.name}`] : []),
-  ];
 
   return (
-    <Card
-      aria-label={spoken.join('. ')}
-      onPress={() => router.push(`/result/${latest.analysisId}`)}
-      style={styles.card}
-    >
+    <Card onPress={() => router.push(`/result/${latest.analysisId}`)} style={styles.card}>
       <View style={styles.line}>
         <View>
           <Text variant="detail" tone="muted">

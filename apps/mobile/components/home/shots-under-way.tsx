@@ -15,7 +15,7 @@ export function ShotsUnderWay() {
   return (
     <>
       {progress && (
-        <Card aria-label="Your clip is being sent" onPress={openDraft}>
+        <Card onPress={openDraft}>
           <SendStatus progress={progress} />
         </Card>
       )}
