@@ -126,7 +126,7 @@ test('the sheet explains bad minutes and dates, keeps typing, and gives notes ba
   await expect.poll(() => onServer(user)).toMatchObject([{ minutes: 45, date: '2027-01-05', notes }]);
 });
 
-test('the log has weekly totals, pages on, and undoes a deletion', async ({ server, phone, page }) => {
+test('the log has weekly totals, pages on, and undoes a run of deletions', async ({ server, phone, page }) => {
   await phone.setTime(WEDNESDAY);
   const user = await server.signUp();
   await seedTraining(server, user, { count: 60, perDay: 1 });
@@ -139,9 +139,11 @@ test('the log has weekly totals, pages on, and undoes a deletion', async ({ serv
 
   await button(page, /^Delete .*Today/).click();
   await expect(button(page, /^Form work Today/)).toBeHidden();
+  await button(page, /^Delete .*Yesterday/).click();
+  await expect(page.getByText('2 entries deleted')).toBeVisible();
   await screenshot(page, 'log-undo');
   await button(page, 'Undo').click();
-  await expect(button(page, /^Form work Today/)).toBeVisible();
+  await expect(cards(page)).toContainText(['Today', 'Yesterday']);
 
   await expect(async () => {
     await cards(page).last().scrollIntoViewIfNeeded();

@@ -47,9 +47,11 @@ function runLog(owner: Pick<User, 'authSubject'>): () => void {
     if (!running) return;
     const before = useTrainingLog.getState().view;
     useTrainingLog.setState({ view });
-    if (!before || unsyncedIn(view) !== unsyncedIn(before)) delayMs = SOONEST_SYNC_MS;
+    const isStuck = view.pendingWrites > 0 || view.syncFailure !== null;
+    if (!isStuck || view.pendingWrites !== before?.pendingWrites || view.pendingDeletions !== before.pendingDeletions)
+      delayMs = SOONEST_SYNC_MS;
     clearTimeout(timer);
-    const isWaiting = unsyncedIn(view) > 0 || view.syncFailure !== null;
+    const isWaiting = isStuck || view.pendingDeletions > 0;
     timer = setTimeout(
       () => {
         delayMs = Math.min(delayMs * 1.5, LATEST_SYNC_MS);
@@ -70,7 +72,8 @@ function runLog(owner: Pick<User, 'authSubject'>): () => void {
     onWriteByOtherTab(OUTBOX_PREFIX, refreshTraining),
     registerAccountData({
       async unsynced() {
-        const count = unsyncedIn((await log).view());
+        const { pendingWrites, pendingDeletions } = (await log).view();
+        const count = pendingWrites + pendingDeletions;
         return count > 0 ? countOf(count, 'training entry', 'training entries') : null;
       },
     }),
@@ -84,5 +87,3 @@ function runLog(owner: Pick<User, 'authSubject'>): () => void {
     useTrainingLog.setState({ log: null, view: null });
   };
 }
-
-const unsyncedIn = (view: LogView) => view.pendingWrites + view.pendingDeletions;

@@ -1,7 +1,7 @@
 import type { TrainingFields } from '@shot-analysis/core';
 import { create } from 'zustand';
 import type { LogEntry, LogView, TrainingLog } from '@/services/training/training-log';
-import { notify } from './notice';
+import { notify, useNotice, type Notice } from './notice';
 
 interface TrainingState {
   /** Null while nobody is signed in. */
@@ -32,11 +32,22 @@ export function saveTrainingEntry(id: string, fields: TrainingFields): Promise<v
   return change((log) => log.save(id, fields));
 }
 
-/** Deletes at once and offers Undo. */
+/** The deletions that the notice on screen offers to undo. */
+let undoable: { notice: Notice; deletions: { id: string; undo: () => Promise<void> }[] } | null = null;
+
+/** Deletes at once and offers Undo. One Undo covers a run of deletions, since a double tap also hits the next card. */
 export function deleteTrainingEntry(entry: LogEntry): void {
   const reportFailure = () => notify({ message: NOT_STORED_MESSAGE, tone: 'error' });
   change((log) => log.remove(entry)).then((undo) => {
-    const onPress = () => void change(undo).catch(reportFailure);
-    notify({ message: 'Entry deleted', action: { label: 'Undo', onPress } });
+    const earlier = undoable?.notice === useNotice.getState().notice ? undoable.deletions : [];
+    const deletions = [...earlier, { id: entry.id, undo }];
+    const count = new Set(deletions.map(({ id }) => id)).size;
+    const onPress = () => void change(() => Promise.all(deletions.map((it) => it.undo()))).catch(reportFailure);
+    const notice = {
+      message: count === 1 ? 'Entry deleted' : `${count} entries deleted`,
+      action: { label: 'Undo', onPress },
+    };
+    undoable = { notice, deletions };
+    notify(notice);
   }, reportFailure);
 }

@@ -10,6 +10,7 @@ import { Controller } from 'react-hook-form';
 import { Button, DateField, ErrorText, FormField, Sheet, ToggleGroup, type Option } from '@/components/ui';
 import { useZodForm } from '@/hooks/use-form';
 import { useToday } from '@/hooks/use-training';
+import { notify } from '@/store/notice';
 import { NOT_STORED_MESSAGE, saveTrainingEntry, useTrainingLog } from '@/store/training-log';
 import { closeTrainingSheet, type TrainingDraft } from '@/store/training-sheet';
 import { haptics } from '@/utils/haptics';
@@ -54,6 +55,7 @@ export function EntrySheet({ draft: { id, preset, entry } }: { draft: TrainingDr
     }
     haptics.success();
     closeTrainingSheet();
+    if (!entry) notify(`${TRAINING_TYPE_LABELS[fields.type]} logged: ${fields.minutes} min`);
   }
 
   const hasTyping = Boolean(dirtyFields.notes || (chip === CUSTOM && dirtyFields.minutes));

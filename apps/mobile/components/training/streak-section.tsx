@@ -44,7 +44,7 @@ function StreakBody({ training }: { training: Training }) {
         </View>
       </View>
       <StreakStrip weeks={streak.weeks} today={today} onPressWeek={setOpenWeek} />
-      <Touchable onPress={() => router.push('/training')} style={styles.row}>
+      <Touchable onPress={() => router.push('/training')} style={[styles.row, styles.link]}>
         <Text variant="row" style={styles.grow}>
           Training log
         </Text>
@@ -56,9 +56,10 @@ function StreakBody({ training }: { training: Training }) {
   );
 }
 
-const BODY_HEIGHT = 170;
+const BODY_HEIGHT = 178;
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   grow: { flex: 1 },
+  link: { marginTop: SPACE.sm },
 });

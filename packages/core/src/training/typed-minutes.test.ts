@@ -51,7 +51,7 @@ describe('typed minutes', () => {
   });
 
   it('asks for a number when there is none', () => {
-    expect(messageFor('  ')?.[0]).toBe('Say how many minutes you trained.');
+    expect(messageFor('  ')).toEqual(['Say how many minutes you trained.']);
   });
 
   it('never takes two groups of digits for one number', () => {

@@ -22,7 +22,9 @@ function toAsciiDigit(character: string): string {
 export const typedMinutesSchema = z
   .string()
   .transform((typed) => typed.replace(INVISIBLE_MARKS, '').replace(/\D/g, toAsciiDigit).trim())
-  .pipe(z.string().min(1, 'Say how many minutes you trained.').regex(WHOLE_MINUTES, WHOLE_MESSAGE))
+  .pipe(
+    z.string().min(1, { error: 'Say how many minutes you trained.', abort: true }).regex(WHOLE_MINUTES, WHOLE_MESSAGE),
+  )
   // Capped, so that a row of digits too long for an integer is told the range.
   .transform((text) => Math.min(Number.parseInt(text, 10), Number.MAX_SAFE_INTEGER))
   .pipe(minutesSchema);
