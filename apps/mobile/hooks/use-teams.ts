@@ -2,6 +2,7 @@ import type { Assignment, Page, Team, TeamMember } from '@shot-analysis/core';
 import { useQuery, type QueryKey } from '@tanstack/react-query';
 import { api } from '@/services/api';
 import { queryClient } from '@/services/query-client';
+import { keepOutboxOf } from '@/store/chat';
 import { CREDITS_KEY } from './use-credits';
 
 /** Every other key of this subject goes on from here, with the team's id. */
@@ -37,9 +38,11 @@ export async function reloadTeam(teamId: string): Promise<void> {
 
 /** Nothing of a team stays on the device of someone who is no longer on it. */
 function forgetOtherTeams(mine: Team[]): void {
+  const isMine = (teamId: unknown) => mine.some(({ id }) => id === teamId);
+  keepOutboxOf(isMine);
   queryClient.removeQueries({
     queryKey: TEAMS_KEY,
-    predicate: ({ queryKey: [, teamId] }) => teamId !== undefined && !mine.some(({ id }) => id === teamId),
+    predicate: ({ queryKey: [, teamId] }) => teamId !== undefined && !isMine(teamId),
   });
 }
 

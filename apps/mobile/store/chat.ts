@@ -31,3 +31,7 @@ export function markRefused(clientId: string, refusal: string | undefined): void
 export function removeFromOutbox(clientId: string): void {
   changeOutbox((outbox) => outbox.filter((message) => message.clientId !== clientId));
 }
+
+export function keepOutboxOf(isMyTeam: (teamId: string) => boolean): void {
+  changeOutbox((outbox) => outbox.filter(({ teamId }) => isMyTeam(teamId)));
+}

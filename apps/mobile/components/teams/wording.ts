@@ -13,7 +13,7 @@ export function describeChange(change: number | null): { text: string; tone: Col
 export function describeLoss({ analysisBalance, unusedGrants }: Team): string {
   const balance = `its balance of ${countAnalyses(analysisBalance ?? 0)}`;
   const grants = `${unusedGrants ?? 0} assigned but not yet used`;
-  return `With the team go ${balance}, ${grants}, its schedule and its chat. Players keep their shots and scores.`;
+  return `Deleting it loses ${balance}, ${grants}, its schedule and its chat. Players keep their shots and scores.`;
 }
 
 const timeOf = (instant: string) => new Date(instant).toLocaleTimeString([], { hour: 'numeric', minute: '2-digit' });

@@ -36,16 +36,15 @@ export function openTeamSocket(): { socket: TeamSocket; close(): void } {
   }
 
   // socket.io comes back by itself from a lost connection, but not when the server has turned its token away.
-  function retryLater() {
+  function retryAfter(pauseMs: number) {
     clearTimeout(retry);
-    retry = setTimeout(followNetwork, Math.min(FIRST_RETRY_MS * 2 ** refusals, SLOWEST_RETRY_MS));
+    retry = setTimeout(followNetwork, pauseMs);
   }
   socket.on('connect', () => (refusals = 0));
-  socket.on('disconnect', (reason) => reason === 'io server disconnect' && retryLater());
+  socket.on('disconnect', (reason) => reason === 'io server disconnect' && retryAfter(0));
   socket.on('connect_error', () => {
-    if (socket.active) return;
-    retryLater();
-    refusals++;
+    // The pause also lets the new tokens of a password change arrive before the old ones are tried for a refresh.
+    if (!socket.active) retryAfter(Math.min(FIRST_RETRY_MS * 2 ** ++refusals, SLOWEST_RETRY_MS));
   });
 
   const stopFollowing = onlineManager.subscribe(followNetwork);

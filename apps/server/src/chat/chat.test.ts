@@ -143,6 +143,17 @@ describe('sockets', () => {
     await soon(() => expect(socket.connected).toBe(false));
   });
 
+  test('do not hold up a server that stops, even if their phone has gone silent', async () => {
+    const stopping = await startTestServer();
+    const socket = await connect(await stopping.signUp(), stopping);
+    (socket.io.engine.transport as any).ws.pause();
+    const stopped = vi.fn();
+    const stop = stopping.stop().then(stopped);
+    // A polite close would wait 30 s for the reply.
+    await vi.waitFor(() => expect(stopped).toHaveBeenCalled(), { timeout: 25_000 });
+    await stop;
+  });
+
   test('are cut when the database is killed, and work again once it is back', async () => {
     const folder = await mkdtemp(join(tmpdir(), 'shot-analysis-chat-'));
     const cluster = await openPrivateCluster(folder);

@@ -28,9 +28,9 @@ export function attachSocketServer(api: Api, services: Services): void {
     maxHttpBufferSize: 64 * 1024,
   });
 
-  /** Unlike a disconnection, a cut tells the client to come back. */
+  /** Unlike a disconnection, a cut tells the client to come back, and waits for no reply from a phone that has gone. */
   function cutSockets() {
-    for (const socket of io.sockets.sockets.values()) socket.conn.close();
+    for (const socket of io.sockets.sockets.values()) socket.request.socket.destroy();
   }
 
   async function admit(socket: CallerSocket, next: (refusal?: Error) => void) {
@@ -68,6 +68,7 @@ export function attachSocketServer(api: Api, services: Services): void {
   api.addHook('onReady', async () => void (await link.ready()));
   // Before the HTTP server closes, which waits for its sockets. `io.close()` would close that server too.
   api.addHook('preClose', async () => {
+    cutSockets();
     io.engine.close();
     await io.sockets.adapter.close();
     await Promise.all([stopExpiring(), link.close(), turns.finished()]);

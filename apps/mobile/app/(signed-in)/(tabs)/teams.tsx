@@ -2,7 +2,7 @@ import { TEAM_ROLE_LABELS, type Team } from '@shot-analysis/core';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CreateTeamSheet, JoinTeamSheet } from '@/components/teams/add-team-sheets';
+import { AddTeamSheet, type WayToAdd } from '@/components/teams/add-team-sheet';
 import { Button, EmptyState, Icon, OfflineBanner, PersonRow, QueryState, Screen } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { useOnline } from '@/hooks/use-online';
@@ -14,7 +14,7 @@ const openTeam = ({ id }: Team) => router.push(`/team/${id}`);
 export default function TeamsScreen() {
   const teams = useTeams();
   const online = useOnline();
-  const [sheet, setSheet] = useState<'join' | 'create' | null>(null);
+  const [sheet, setSheet] = useState<WayToAdd | null>(null);
   const close = () => setSheet(null);
 
   function showAdded(team: Team) {
@@ -24,8 +24,8 @@ export default function TeamsScreen() {
 
   const buttons = (
     <View style={styles.list}>
-      <Button label="Join team" disabled={!online} onPress={() => setSheet('join')} />
-      <Button label="Create team" variant="outline" disabled={!online} onPress={() => setSheet('create')} />
+      <Button label="Join team" disabled={!online} onPress={() => setSheet('Join')} />
+      <Button label="Create team" variant="outline" disabled={!online} onPress={() => setSheet('Create')} />
     </View>
   );
 
@@ -59,8 +59,7 @@ export default function TeamsScreen() {
           {buttons}
         </>
       )}
-      {sheet === 'join' && <JoinTeamSheet onAdded={showAdded} onClose={close} />}
-      {sheet === 'create' && <CreateTeamSheet onAdded={showAdded} onClose={close} />}
+      {sheet && <AddTeamSheet way={sheet} onAdded={showAdded} onClose={close} />}
     </Screen>
   );
 }
