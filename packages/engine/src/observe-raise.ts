@@ -4,6 +4,7 @@ import type { ArmRaise } from './people/arm-raises.ts';
 import { findPoses, withSharperArms } from './people/dense-poses.ts';
 import type { Pose } from './people/estimate-pose.ts';
 import { scalePose } from './people/move-pose.ts';
+import { showsShootingMotion } from './people/shooting-motion.ts';
 import { holdsWholeShot, withShotWindow, type ShotWindow } from './people/shot-window.ts';
 import { turnedSize, type Clip } from './video/read-frames.ts';
 
@@ -29,11 +30,24 @@ export async function observeRaise(
   return typeof seen === 'object' && 'betterRaise' in seen ? observeRaise(clip, seen.betterRaise, false) : seen;
 }
 
-/** When a ball left the hand in this raise, or null if none did. */
+/** When a ball left the hand in this raise, or null if none was seen to. */
 export function releaseIn(clip: Clip, raise: ArmRaise): Promise<number | null> {
   return withShotWindow(clip, raise, async (window) => {
     const { finding } = await watch(clip, window);
     return finding.released ? finding.releaseSec : null;
+  });
+}
+
+/**
+ * Whether a second person shot in this raise. Scoring the wrong player is worse than asking again, so a ball lifted
+ * in a shooting motion counts even where its flight is hidden.
+ */
+export function alsoShoots(clip: Clip, raise: ArmRaise): Promise<boolean> {
+  return withShotWindow(clip, raise, async (window) => {
+    const { poses, finding } = await watch(clip, window);
+    if (finding.released) return true;
+    const liftedBall = finding.reason === 'never_left_hands' || finding.reason === 'no_headroom';
+    return liftedBall && showsShootingMotion(poses, raise.slowness);
   });
 }
 

@@ -1,6 +1,6 @@
 import { CLIP_LIMITS, clipFormatProblem, type Retake } from '@shot-analysis/core';
 import type { ShotObservation } from './observation.ts';
-import { observeRaise, releaseIn } from './observe-raise.ts';
+import { alsoShoots, observeRaise, releaseIn } from './observe-raise.ts';
 import { areTwoPeople, findArmRaises, type ArmRaise } from './people/arm-raises.ts';
 import { scanPeople, type Effort } from './people/scan-people.ts';
 import { RETAKES, type RetakeCause } from './retakes.ts';
@@ -60,7 +60,10 @@ async function search(clip: Clip, effort: Effort, onProgress?: (share: number) =
     const observation = await observeRaise(clip, raise);
     if (typeof observation !== 'string') {
       onProgress?.(PROGRESS.measured);
-      return checkOtherRaises(clip, raise, observation, raises.slice(index + 1));
+      const byOthers = raises.filter((other) => areTwoPeople(other.person, raise.person));
+      for (const other of byOthers) if (await alsoShoots(clip, other)) return 'two_shooters';
+      const untried = raises.slice(index + 1).filter((other) => !byOthers.includes(other));
+      return withRemarkOnOtherShots(clip, observation, untried);
     }
     cause ??= observation;
   }
@@ -76,13 +79,9 @@ function inTheForeground(raises: ArmRaise[]): ArmRaise[] {
     .slice(0, MAX_RAISES);
 }
 
-/** A second person's shot fails the clip. A second shot by the same player only earns a remark. */
-async function checkOtherRaises(clip: Clip, scored: ArmRaise, observation: ShotObservation, others: ArmRaise[]) {
-  for (const raise of others.filter((other) => areTwoPeople(other.person, scored.person))) {
-    if ((await releaseIn(clip, raise)) !== null) return 'two_shooters';
-  }
-  const isAnotherMoment = (sec: number) => Math.abs(sec - observation.releaseSec) > SAME_SHOT_SEC * scored.slowness;
-  for (const raise of others.filter((other) => !areTwoPeople(other.person, scored.person))) {
+async function withRemarkOnOtherShots(clip: Clip, observation: ShotObservation, raises: ArmRaise[]) {
+  for (const raise of raises) {
+    const isAnotherMoment = (sec: number) => Math.abs(sec - observation.releaseSec) > SAME_SHOT_SEC * raise.slowness;
     const releaseSec = isAnotherMoment(raise.topSec) ? await releaseIn(clip, raise) : null;
     if (releaseSec === null || !isAnotherMoment(releaseSec)) continue;
     const remark = `This clip has more than one shot. We scored the clearest, at ${observation.releaseSec.toFixed(1)} s.`;

@@ -29,6 +29,11 @@ export const RETAKES = {
   not_a_shot: noRelease(
     'The ball left your hands, but not the way a shot does. Film one shot at the basket, from your shooting-hand side.',
   ),
+  no_headroom: {
+    errorCode: 'poor_view',
+    message:
+      'Your hands go out of the top of the picture, so we cannot see the ball leave them. Step back, and leave room above your head.',
+  },
   clip_ends: noRelease(
     'The clip ends before the ball leaves your hand. Keep filming until the ball is gone and you have landed.',
   ),

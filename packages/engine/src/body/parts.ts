@@ -26,13 +26,14 @@ export const LEG: readonly Part[] = ['knee', 'ankle', 'heel', 'toe'];
 
 export const otherSide = (side: Hand): Hand => (side === 'left' ? 'right' : 'left');
 
-export function landmarkAt(frame: PoseFrame, index: number): Landmark {
+export function landmarkAt(frame: Pick<PoseFrame, 'landmarks'>, index: number): Landmark {
   const landmark = frame.landmarks[index];
   if (!landmark) throw new RangeError(`A pose has no landmark ${index}.`);
   return landmark;
 }
 
-export const partOf = (frame: PoseFrame, side: Hand, part: Part): Landmark => landmarkAt(frame, PARTS[part][side]);
+export const partOf = (frame: Pick<PoseFrame, 'landmarks'>, side: Hand, part: Part): Landmark =>
+  landmarkAt(frame, PARTS[part][side]);
 
 export function mapParts<T>(make: (part: Part) => T): Record<Part, T> {
   return Object.fromEntries((Object.keys(PARTS) as Part[]).map((part) => [part, make(part)])) as Record<Part, T>;

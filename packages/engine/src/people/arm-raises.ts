@@ -23,7 +23,7 @@ export interface ArmRaise {
 }
 
 /** Heights of the higher wrist over the shoulders, in statures. A straight arm overhead reaches about 0.3. */
-const REACH = { raised: 0.11, lowered: 0.03, nearTop: 0.04, full: 0.21 };
+const REACH = { raised: 0.11, lowered: 0.03, nearTop: 0.04, sink: 0.08, full: 0.21 };
 /** Statures a second. The hand of a slow shot rises about this fast at some point. */
 const SLOWEST_REAL_RISE = 0.9;
 const MAX_SLOWNESS = 8;
@@ -67,17 +67,26 @@ function higherWristY({ landmarks }: Pose): number {
   return Math.min(...WRISTS.map((wrist) => landmarks[wrist]!.y));
 }
 
-function reachOf(pose: Pose): number {
+/** How far the higher wrist is over the shoulders, in statures. */
+export function reachOf(pose: Pose): number {
   return (between(pose.landmarks, SHOULDERS).y - higherWristY(pose)) / statureOf([pose]);
 }
 
-/** The runs of poses from the hand going over the head until it is back near the shoulder. */
+/**
+ * The runs of poses from the hand going over the head until it is back near the shoulder. A hand that sinks and goes
+ * up again without coming down, as after a fake, starts a new run.
+ */
 function raisedSpans(reaches: number[]): { first: number; last: number }[] {
   const spans: { first: number; last: number }[] = [];
   let isUp = false;
+  let [peak, trough] = [0, 0];
   reaches.forEach((reach, index) => {
-    if (!isUp && reach >= REACH.raised) spans.push({ first: index, last: index });
-    isUp = reach >= (isUp ? REACH.lowered : REACH.raised);
+    const risesAgain = peak - trough >= REACH.sink && reach - trough >= REACH.sink && reach >= REACH.full;
+    const starts = isUp ? risesAgain : reach >= REACH.raised;
+    if (starts) spans.push({ first: index, last: index });
+    if (starts || reach > peak) [peak, trough] = [reach, reach];
+    trough = Math.min(trough, reach);
+    isUp = starts || (isUp && reach >= REACH.lowered);
     if (isUp) spans.at(-1)!.last = index;
   });
   return spans;

@@ -8,6 +8,7 @@ const CELLS_ON_SHORT_SIDE = 16;
 /** The detector misses small or dark people on the whole frame, and finds them on tiles of this share of it. */
 const TILE_SHARE = 0.6;
 const TILE_STEP_SHARE = 0.7;
+const MAX_ASPECT = 4;
 const CHANGED_LEVELS = 14;
 const SAMPLE_STEP_PX = 3;
 const MIN_INTEREST = 0.15;
@@ -25,10 +26,16 @@ export function bodyBox({ x, y, side, turn }: Crop): Box {
   return { x: x - width / 2, y: y - height / 2, width, height };
 }
 
+/** A picture thinner than any camera's counts as wider, or it would take hundreds of tiles. */
+function shortSide({ width, height }: Size): number {
+  return Math.max(Math.min(width, height), Math.max(width, height) / MAX_ASPECT);
+}
+
 /** The whole picture, and overlapping tiles that cover it. */
 export function coveringTiles({ width, height }: Size, { share = TILE_SHARE, turn = 0 } = {}): Crop[] {
-  const side = share * Math.min(width, height);
+  const side = share * shortSide({ width, height });
   const centres = (length: number) => {
+    if (length <= side) return [length / 2];
     const steps = Math.ceil((length - side) / (TILE_STEP_SHARE * side));
     return Array.from({ length: steps + 1 }, (_, step) => side / 2 + ((length - side) * step) / steps);
   };
@@ -43,7 +50,7 @@ export class MotionMap {
 
   constructor(size: Size) {
     this.size = size;
-    const side = Math.min(size.width, size.height) / CELLS_ON_SHORT_SIDE;
+    const side = shortSide(size) / CELLS_ON_SHORT_SIDE;
     for (let y = 0; y < size.height - 1; y += side) {
       for (let x = 0; x < size.width - 1; x += side) {
         this.cells.push({ x, y, width: side, height: side, centre: { x: x + side / 2, y: y + side / 2 }, interest: 0 });
@@ -63,7 +70,7 @@ export class MotionMap {
 
   /** The tile round the most unexplained motion, which then counts as looked at. Null when all is quiet. */
   takeTile(): Crop | null {
-    const side = TILE_SHARE * Math.min(this.size.width, this.size.height);
+    const side = TILE_SHARE * shortSide(this.size);
     const near = ({ x, y }: Point, reach: number) =>
       this.cells.filter(({ centre }) => Math.abs(centre.x - x) <= reach && Math.abs(centre.y - y) <= reach);
     const [best] = this.cells

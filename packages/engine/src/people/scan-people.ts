@@ -20,7 +20,7 @@ const SWEEPS = [{}, { turn: Math.PI / 2 }, { turn: -Math.PI / 2 }, { share: 0.35
 /** Sweeps cost the most, so a long clip spreads this many over its length. */
 const MAX_SWEEPS = 12;
 /** A real person is this clear in at least a few frames; a pattern that fooled the model is not. */
-const REAL_PERSON = { clarity: 0.56, poses: 3 };
+const REAL_PERSON = { poses: 3, clarity: { lite: 0.56, full: 0.62 } };
 
 export interface Scan {
   /** Everyone in the clip, a few times a second, in pixels of the displayed picture. */
@@ -48,7 +48,7 @@ export async function scanPeople(clip: Clip, effort: Effort, onProgress?: (share
   }
   if (!previous) throw new UnreadableVideoError('damaged');
   const people = tracker.tracks
-    .filter((track) => track.filter(({ clarity }) => clarity >= REAL_PERSON.clarity).length >= REAL_PERSON.poses)
+    .filter((track) => track.filter(({ clarity }) => clarity >= REAL_PERSON.clarity[model]).length >= REAL_PERSON.poses)
     .map((track) => track.map((pose) => scalePose(pose, info.width / size.width)));
   return { people, brightness };
 }
