@@ -20,7 +20,7 @@ export function runCommand(args: string[], env: Env, { command = FROM_SOURCE, cw
     extendEnv: false,
     all: true,
     reject: false,
-    forceKillAfterDelay: 60_000,
+    forceKillAfterDelay: 90_000,
   });
 }
 

@@ -5,7 +5,7 @@ import { queueLogger, type JobPayloads } from '../platform/queue.ts';
 import type { Services } from '../platform/services.ts';
 
 /** On shutdown a running analysis gets this long to finish before it is handed back to the queue. */
-const DRAIN_TIME = 20 * SECOND;
+const DRAIN_TIME = 60 * SECOND;
 
 /** Takes one analysis at a time, since the engine spreads each over the cores itself. */
 export function startWorker(services: Services) {

@@ -9,7 +9,7 @@ import { stopSignal } from './stop-signal.ts';
 import { withServices } from './with-services.ts';
 
 /** Below the API's, so that requests stay quick on a machine whose cores are all analysing. */
-const WORKER_NICENESS = 10;
+const WORKER_NICENESS = 5;
 
 export const workerCommand = new Command('worker').description('score queued clips, one at a time').action(async () => {
   const stopped = stopSignal().then(() => 'asked' as const);
