@@ -2,12 +2,14 @@ import { type Bands, CRITERIA, type Hand, overallScore, type Phases, type ShotOu
 import { mean } from './body/signal.ts';
 import { MOST_ROWS_NOT_SEEN, poorViewRetake } from './coaching/poor-view.ts';
 import { type Findings, strongestPoint, topFixes } from './coaching/priorities.ts';
+import { filmingRemarks } from './coaching/remarks.ts';
 import { RUBRIC, RUBRIC_VERSION } from './criteria/rubric.ts';
 import type { ShotObservation } from './observation.ts';
 import { describeShot, type Shot } from './phases/shot.ts';
 import { buildReplay } from './replay/build-replay.ts';
 import { decidingFinding } from './scoring/findings.ts';
-import { notSeenRow, rounded, seenRow } from './scoring/rows.ts';
+import { rounded } from './scoring/rounding.ts';
+import { notSeenRow, seenRow } from './scoring/rows.ts';
 
 export interface JudgeOptions {
   bands: Bands;
@@ -57,7 +59,7 @@ export function judgeShot(observation: ShotObservation, { bands, hand }: JudgeOp
     releaseSec: phases.release,
     topFixes: topFixes(findings),
     strongest: strongestPoint(findings),
-    remarks: observation.remarks,
+    remarks: [...observation.remarks, ...filmingRemarks(shot)],
     phases,
     criteria,
     replay: buildReplay(observation, shot.skeleton),

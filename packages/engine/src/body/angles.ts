@@ -22,9 +22,11 @@ function overLegs(
   return (t) => mix(read(near, t), read(far, t), farShare);
 }
 
-/** The shin is taken to the heel, since the model puts the ankle high and forward, which hides some of the bend. */
+/** The shin is taken nearly to the heel, since the model puts the ankle high and forward, which hides some of the bend. */
 export const kneeAngle = (shooter: Shooter): Signal =>
-  overLegs(shooter, ({ hip, knee, heel }, t) => jointAngle(hip.at(t), knee.at(t), heel.at(t)));
+  overLegs(shooter, ({ hip, knee, ankle, heel }, t) =>
+    jointAngle(hip.at(t), knee.at(t), between(ankle.at(t), heel.at(t), 0.8)),
+  );
 
 export const hipAngle = (shooter: Shooter): Signal =>
   overLegs(shooter, ({ shoulder, hip, knee }, t) => jointAngle(shoulder.at(t), hip.at(t), knee.at(t)));

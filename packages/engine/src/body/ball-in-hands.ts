@@ -18,7 +18,7 @@ export interface HeldBall extends Point {
 export function ballInHands(shooter: Shooter, { held }: BallTrack): (t: number) => HeldBall {
   const { clock, cameraShift } = shooter.skeleton;
   const inHand = (t: number) => {
-    const [elbow, wrist] = [shooter.shooting.elbow.at(t), shooter.shooting.wrist.at(t)];
+    const [elbow, wrist] = [shooter.carrying.elbow.at(t), shooter.carrying.wrist.at(t)];
     return between(elbow, wrist, 1 + GRIP / Math.max(distance(elbow, wrist), 0.1));
   };
   const misses = held

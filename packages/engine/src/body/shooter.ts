@@ -42,18 +42,20 @@ export interface Shooter {
   guide: Limbs;
   /** Midway between the two sides. */
   middle: Limbs;
+  /** The arm that shows where the ball is carried: the shooting arm, or the guide arm while that hides it. */
+  carrying: Limbs;
   nose: Joint;
   /** Puts any pixel of the still scene in the terms of `Joint.at`. */
   place(pixel: Point): Point;
 }
 
-function midway(a: Joint, b: Joint): Joint {
+function blend(a: Joint, b: Joint, share: Signal): Joint {
   return {
-    at: (t) => between(a.at(t), b.at(t)),
-    across: (t) => between(a.across(t), b.across(t)),
-    world: (t) => ({ ...between(a.world(t), b.world(t)), z: mix(a.world(t).z, b.world(t).z, 0.5) }),
+    at: (t) => between(a.at(t), b.at(t), share(t)),
+    across: (t) => between(a.across(t), b.across(t), share(t)),
+    world: (t) => ({ ...between(a.world(t), b.world(t), share(t)), z: mix(a.world(t).z, b.world(t).z, share(t)) }),
     visibility: (t) => Math.max(a.visibility(t), b.visibility(t)),
-    inPicture: (t) => mix(a.inPicture(t), b.inPicture(t), 0.5),
+    inPicture: (t) => mix(a.inPicture(t), b.inPicture(t), share(t)),
   };
 }
 
@@ -82,6 +84,8 @@ export function describeShooter(observation: ShotObservation, statedHand?: Hand)
   const shooting = mapParts((part) => joint(skeleton[hand][part]));
   const guide = mapParts((part) => joint(skeleton[otherSide(hand)][part]));
 
+  const isCovered: Signal = (t) => (isShootingSideNear ? 0 : ramp(shooting.wrist.visibility(t), 0.7, 0.4));
+
   return {
     skeleton,
     hand,
@@ -93,7 +97,8 @@ export function describeShooter(observation: ShotObservation, statedHand?: Hand)
     skew: outward * forward * Math.abs(Math.sin(toRadians(yaw))),
     shooting,
     guide,
-    middle: mapParts((part) => midway(shooting[part], guide[part])),
+    middle: mapParts((part) => blend(shooting[part], guide[part], () => 0.5)),
+    carrying: mapParts((part) => blend(shooting[part], guide[part], isCovered)),
     nose: joint(skeleton.nose),
     place: (pixel) => scaled(pixel, forward),
   };

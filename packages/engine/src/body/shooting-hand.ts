@@ -14,7 +14,7 @@ const PER_DEGREE_FLEXED = 0.004;
 /** Both hands are above the camera, so the nearer one looks this much higher. */
 const NEARER_LOOKS_HIGHER = 0.025;
 /** A smaller lead is one arm covering the other, and the player's own word decides. */
-const TIE = 0.05;
+const TIE = 0.04;
 
 /** The shooting hand goes on up and out after the ball and tips forward, while the guide hand stays behind, upright. */
 export function findShootingHand(skeleton: Skeleton, direction: 1 | -1, stated: Hand | undefined): Hand {
@@ -32,6 +32,6 @@ export function findShootingHand(skeleton: Skeleton, direction: 1 | -1, stated: 
 
   const near = nearSide(direction);
   const lead = finish(near) - finish(otherSide(near)) - sideOn * NEARER_LOOKS_HIGHER;
-  if (stated && Math.abs(lead) < TIE * sideOn) return stated;
+  if (stated && Math.abs(lead) < TIE) return stated;
   return lead >= 0 ? near : otherSide(near);
 }

@@ -13,6 +13,8 @@ const ARM_SMOOTHING_SEC = 0.04;
 const BODY_SMOOTHING_SEC = 0.06;
 const DEPTH_SMOOTHING_SEC = 0.1;
 const STRAY_STATURES = 0.025;
+/** Farther than this from any frame, a curve is only a guess. */
+const LONGEST_GUESS_SEC = 0.08;
 
 /** One landmark through time. */
 export interface Track {
@@ -22,7 +24,7 @@ export interface Track {
   world(t: number): Point3;
   /** 0 to 1: the model's belief that nothing hides it. */
   visibility: Signal;
-  /** 1 inside the picture, 0 outside. */
+  /** 1 inside the picture; 0 outside it, and at moments that the clip does not hold. */
   inPicture: Signal;
 }
 
@@ -55,16 +57,19 @@ export function buildSkeleton(observation: ShotObservation): Skeleton {
     return (t) => clamp(smooth(t), 0, 1);
   };
 
+  const isTracked = (t: number) => times.some((time) => Math.abs(time - t) <= LONGEST_GUESS_SEC);
+
   const track = (index: number, width: number): Track => {
     const depthCurve = (axis: keyof Point3) =>
       curve(({ world }) => (world[index]?.[axis] ?? 0) / metres, DEPTH_SMOOTHING_SEC);
     const [x, y, z] = [depthCurve('x'), depthCurve('y'), depthCurve('z')];
+    const inside = share((frame) => ramp(insideBy(landmarkAt(frame, index), picture) / stature, -0.02, 0.005));
     const still = frames.map((frame) => minus(landmarkAt(frame, index), frame.cameraShift));
     return {
       pixel: smoothPath(times, still, width, STRAY_STATURES * stature),
       world: (t) => ({ x: x(t), y: y(t), z: z(t) }),
       visibility: share((frame) => landmarkAt(frame, index).visibility),
-      inPicture: share((frame) => ramp(insideBy(landmarkAt(frame, index), picture) / stature, -0.02, 0.005)),
+      inPicture: (t) => (isTracked(t) ? inside(t) : 0),
     };
   };
   const side = (hand: Hand) =>

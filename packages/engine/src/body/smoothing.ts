@@ -27,8 +27,8 @@ function fitAt(
     s0 += weight;
     s1 += weight * u;
     s2 += weight * u * u;
-    s3 += weight * u ** 3;
-    s4 += weight * u ** 4;
+    s3 += weight * u * u * u;
+    s4 += weight * u * u * u * u;
     v0 += value;
     v1 += value * u;
     v2 += value * u * u;
@@ -59,18 +59,32 @@ export function smoothSignal(times: number[], values: number[], widthSec: number
   };
 }
 
-/** As `smoothSignal`, for a moving point. Samples that stray from the curve by well over `stray` hardly count. */
-export function smoothPath(times: number[], points: Point[], widthSec: number, stray: number): (t: number) => Point {
+/** How much each sample counts: those that stray from the curve by well over `stray` hardly do. */
+function trustIn(times: number[], points: Point[], widthSec: number, stray: number, earlier: number[] = []): number[] {
   const [xs, ys] = [points.map(({ x }) => x), points.map(({ y }) => y)];
-  let trust: number[] = [];
-  for (let pass = 0; pass < 2; pass++) {
-    const earlier = trust;
-    trust = points.map((point, index) => {
-      const t = times[index] ?? 0;
-      const fit = { x: fitAt(t, times, xs, earlier, widthSec), y: fitAt(t, times, ys, earlier, widthSec) };
-      return 1 / (1 + (distance(point, fit) / stray) ** 4);
-    });
-  }
-  const [x, y] = [smoothSignal(times, xs, widthSec, trust), smoothSignal(times, ys, widthSec, trust)];
-  return (t) => ({ x: x(t), y: y(t) });
+  return points.map((point, index) => {
+    const t = times[index] ?? 0;
+    const fit = { x: fitAt(t, times, xs, earlier, widthSec), y: fitAt(t, times, ys, earlier, widthSec) };
+    return 1 / (1 + (distance(point, fit) / stray) ** 4);
+  });
+}
+
+/** As `smoothSignal`, for a moving point that the model now and then puts in the wrong place. */
+export function smoothPath(times: number[], points: Point[], widthSec: number, stray: number): (t: number) => Point {
+  const fit = () => {
+    const trust = trustIn(times, points, widthSec, stray, trustIn(times, points, widthSec, stray));
+    const along = (axis: keyof Point) =>
+      smoothSignal(
+        times,
+        points.map((point) => point[axis]),
+        widthSec,
+        trust,
+      );
+    return { x: along('x'), y: along('y') };
+  };
+  let curves: ReturnType<typeof fit> | undefined;
+  return (t) => {
+    curves ??= fit();
+    return { x: curves.x(t), y: curves.y(t) };
+  };
 }

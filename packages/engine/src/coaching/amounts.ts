@@ -35,7 +35,6 @@ const AMOUNTS: Record<Unit, (value: number) => string> = { degrees, seconds, sta
 
 export function bandInWords({ low, high }: Band, unit: Unit): string {
   const amount = AMOUNTS[unit];
-  if (low && high)
-    return `${unit === 'seconds' ? Number(low.good.toFixed(2)) : amount(low.good)} to ${amount(high.good)}`;
+  if (low && high) return `${unit === 'seconds' ? low.good : amount(low.good)} to ${amount(high.good)}`;
   return low ? `${amount(low.good)} or more` : `${amount(high?.good ?? 0)} or less`;
 }

@@ -24,8 +24,8 @@ export function noteFor(
   return `${opening} ${advice}${isEstimate ? ' This one is an estimate.' : ''}`;
 }
 
-export function notSeenNote(rule: Rule, cure = rule.filming): string {
-  return `We could not see this in your clip, so this number is only the average of your other scores. ${cure}`;
+export function notSeenNote({ filming }: Rule): string {
+  return `We could not see this in your clip, so this number is only the average of your other scores. ${filming}`;
 }
 
 export const drillInWords = ({ name, setUp, reps, cue }: DrillSteps): string =>

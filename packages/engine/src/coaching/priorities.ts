@@ -1,10 +1,11 @@
 import { type Criterion, MAX_CRITERION_SCORE, statusColour } from '@shot-analysis/core';
 import { RUBRIC } from '../criteria/rubric.ts';
+import type { Edge } from '../scoring/band.ts';
 import type { Finding } from '../scoring/findings.ts';
 
 const MOST_FIXES = 3;
 
-/** For each fault, the faults that often bring it about. */
+/** For each fault, the faults that often bring it about. No chain of causes leads back to its start. */
 export const CAUSES: Record<string, readonly string[]> = {
   flat_arc: [
     'stiff_knees',
@@ -49,29 +50,32 @@ export function topFixes(findings: Findings): Criterion[] {
         : [],
     )
     .toSorted((a, b) => b.cost - a.cost);
+  // A miss of one point is within the camera's error. It may go with a real fix, but is no reason for one.
+  if (faults.every(({ score }) => score >= MAX_CRITERION_SCORE - 1)) return [];
   type Costed = (typeof faults)[number];
 
   // A cause that is itself nearly right cannot be what brings about a big fault.
   const explains = (cause: Costed, symptom: Costed) =>
     CAUSES[symptom.name]?.includes(cause.name) &&
     (statusColour(cause.score) !== 'green' || cause.score <= symptom.score);
-  const ordered = new Set<Criterion>();
-  const chosen = new Set(faults.slice(0, 1));
-  for (const fault of faults) {
-    const cause = faults.find((other) => explains(other, fault));
-    for (const next of [fault, cause]) if (next && chosen.size < MOST_FIXES) chosen.add(next);
-  }
-  const place = (fault: Costed) => {
-    [...chosen].filter((other) => explains(other, fault)).forEach(place);
-    ordered.add(fault.criterion);
-  };
-  chosen.forEach(place);
-  return [...ordered];
+  const withCauses = faults.flatMap((fault) => [fault, faults.find((other) => explains(other, fault)) ?? fault]);
+  const chosen = [...new Set(withCauses)].slice(0, MOST_FIXES);
+  const causesFirst = (fault: Costed): Criterion[] => [
+    ...chosen.filter((other) => explains(other, fault)).flatMap(causesFirst),
+    fault.criterion,
+  ];
+  return [...new Set(chosen.flatMap(causesFirst))];
 }
 
-/** The measured criterion that is best done and matters most. Null if none is good. */
+/** How far inside its band a value is: 0 on the edge, and at most 1. */
+function comfort({ reading, band }: Finding): number {
+  const inside = (edge?: Edge) => (edge ? (reading.value - edge.good) / (edge.good - edge.fault) : 1);
+  return Math.min(1, inside(band.low), inside(band.high));
+}
+
+/** The measured criterion that is most safely right and matters most. Null if none is right. */
 export function strongestPoint(findings: Findings): Criterion | null {
-  const good = measuredIn(findings).filter(({ score }) => statusColour(score) === 'green');
-  const best = good.toSorted((a, b) => b.score - a.score || RUBRIC[b.criterion].weight - RUBRIC[a.criterion].weight);
-  return best[0]?.criterion ?? null;
+  const merit = (finding: Finding & { criterion: Criterion }) => RUBRIC[finding.criterion].weight + comfort(finding);
+  const right = measuredIn(findings).filter(({ fault }) => !fault);
+  return right.toSorted((a, b) => merit(b) - merit(a))[0]?.criterion ?? null;
 }

@@ -44,12 +44,12 @@ export const elbowPosition: Rule = {
         return { value, at: t, sight: Math.min(fromTrueSide(shot), shootingArmSight(shot, intoTheSet(shot))) };
       },
       saw: (value) => `your forearm tilted ${degrees(value)} ${value < 0 ? 'back' : 'forward'} as you began to push`,
-      aim: 'an upright forearm, between 35° back and 20° forward',
-      youthAim: 'an upright forearm, between 35° back and 35° forward',
+      aim: 'an upright forearm, between 30° back and 20° forward',
+      youthAim: 'an upright forearm, between 30° back and 35° forward',
       praise: 'your elbow was under the ball',
       low: {
-        good: -35,
-        fault: -55,
+        good: -30,
+        fault: -50,
         name: 'ball_slung_back',
         verdict: (too) => `the ball was ${too} far behind your elbow`,
         cure: 'Keep your wrist above your elbow, so that you lift the ball instead of throwing it.',

@@ -18,7 +18,7 @@ function readHead(shot: Shot, summarise: (pitch: Signal, aiming: Span) => number
   return {
     value: summarise(pitch, aiming),
     at: phases.set,
-    sight: shot.view === 'rear' ? 0 : Math.min(ESTIMATE, sightOf([nose, middle.ear], aiming)),
+    sight: shot.view === 'rear' ? 0 : Math.min(ESTIMATE, sightOf([nose, middle.ear], [phases.set - 0.2, phases.set])),
   };
 }
 

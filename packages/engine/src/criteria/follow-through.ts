@@ -1,6 +1,6 @@
 import { elbowAngle } from '../body/angles.ts';
 import { elevation } from '../body/geometry.ts';
-import { firstMoment, meanOver, moments, quantile, type Span } from '../body/signal.ts';
+import { firstMoment, highest, meanOver, moments, quantile, type Span } from '../body/signal.ts';
 import { degrees, seconds } from '../coaching/amounts.ts';
 import type { Shot } from '../phases/shot.ts';
 import { byTheClock, fromSide, shootingArmSight, sightOf } from '../scoring/sight.ts';
@@ -9,14 +9,18 @@ import type { Reading, Rule } from './rule.ts';
 const REACH: Span = [0, 0.2];
 const FINISH: Span = [0.05, 0.15];
 const LONGEST_HOLD_SEC = 1;
+/** The hold is over once the wrist has come down this far, in statures: about to the top of the head. */
+const SINKING = 0.1;
 
 function readHold(shot: Shot): Reading | null {
-  const { shooting, middle, skeleton } = shot;
+  const { carrying, middle, skeleton } = shot;
   const end = Math.min(skeleton.span[1], LONGEST_HOLD_SEC);
-  const drops = firstMoment(0.05, end, (t) => shooting.wrist.at(t).y < middle.eye.at(t).y);
+  const raised = (t: number) => carrying.wrist.at(t).y - middle.shoulder.at(t).y;
+  const top = highest(raised, REACH);
+  const drops = firstMoment(top.t, Math.max(top.t, end), (t) => raised(t) < top.value - SINKING);
   if (drops === undefined && end < 0.5) return null;
   const held = drops ?? end;
-  return { value: held, at: held, sight: Math.min(byTheClock(shot), sightOf([middle.wrist], [0, held])) };
+  return { value: held, at: held, sight: Math.min(byTheClock(shot), sightOf([carrying.wrist], [0, held])) };
 }
 
 const HIGH_SHELF = {

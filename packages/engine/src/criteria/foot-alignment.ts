@@ -37,8 +37,8 @@ export const footAlignment: Rule = {
       aim: 'level feet, or your shooting foot a little ahead',
       praise: 'your feet were lined up well',
       low: {
-        good: -0.04,
-        fault: -0.11,
+        good: -0.02,
+        fault: -0.09,
         name: 'wrong_foot_ahead',
         verdict: (too) => `your other foot was ${too} far forward`,
         cure: 'Slide the foot under your shooting hand forward.',
@@ -51,8 +51,8 @@ export const footAlignment: Rule = {
         },
       },
       high: {
-        good: 0.14,
-        fault: 0.24,
+        good: 0.12,
+        fault: 0.22,
         name: 'lunge',
         verdict: (too) => `your shooting foot was ${too} far forward`,
         cure: 'Take a shorter step, so that both legs can push.',
@@ -81,8 +81,8 @@ export const footAlignment: Rule = {
       saw: (value) => `they pointed ${degrees(value)} apart`,
       praise: 'your feet pointed the same way',
       high: {
-        good: 25,
-        fault: 45,
+        good: 20,
+        fault: 40,
         name: 'splayed_feet',
         verdict: (too) => `your feet were ${too} far from pointing the same way`,
         cure: 'Set them side by side, like train tracks.',

@@ -1,4 +1,4 @@
-import { distance, mix } from '../body/geometry.ts';
+import { distance, mix, ramp } from '../body/geometry.ts';
 import { around, meanOver, type Span } from '../body/signal.ts';
 import { offset } from '../coaching/amounts.ts';
 import type { Shot } from '../phases/shot.ts';
@@ -7,8 +7,12 @@ import type { Rule } from './rule.ts';
 
 const JUST_AFTER_RELEASE: Span = [0.04, 0.18];
 
-const guideSight = (shot: Shot, span: Span) =>
-  Math.min(mix(ESTIMATE, 1, fromFront(shot)), sightOf([shot.guide.wrist, shot.shooting.wrist], span));
+/** The model often invents a half-hidden guide arm, so it must be surer of this one than of any other limb. */
+function guideSight(shot: Shot, span: Span): number {
+  const { guide, shooting } = shot;
+  const isPlain = ramp(meanOver(guide.wrist.visibility, span), 0.45, 0.85);
+  return Math.min(mix(ESTIMATE, 1, fromFront(shot)), isPlain, sightOf([guide.wrist, shooting.wrist], span));
+}
 
 const HAND_OFF_THE_BALL = {
   name: 'Hover hand',

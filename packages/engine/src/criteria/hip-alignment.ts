@@ -33,7 +33,7 @@ export const hipAlignment: Rule = {
           sight: Math.min(fromSide(shot), sightOf([middle.hip, middle.knee], dip)),
         };
       },
-      saw: (value) => `your hips bent to ${degrees(value)} in the dip (180° is straight)`,
+      saw: (value) => `they bent to ${degrees(value)} in the dip (180° is straight)`,
       praise: 'your hips loaded well',
       low: {
         good: 110,

@@ -10,13 +10,13 @@ const JUMP_SHOT_GRACE_SEC = 0.07;
 
 /** Time that the wrist spends nearly still between passing the shoulder and the release. */
 function readPause(shot: Shot): Reading | null {
-  const { shooting, middle, phases, skeleton } = shot;
+  const { carrying, middle, phases, skeleton } = shot;
   const earliest = Math.max(skeleton.span[0], phases.pocket ?? -1.3);
-  const lift = firstMoment(phases.set, earliest, (t) => shooting.wrist.at(t).y < middle.shoulder.at(t).y) ?? earliest;
+  const lift = firstMoment(phases.set, earliest, (t) => carrying.wrist.at(t).y < middle.shoulder.at(t).y) ?? earliest;
   const rise = [Math.min(lift, -0.1), -0.03] as const;
   // A ball that climbs the body while the legs sink has not stopped, though it gets no higher.
-  const overFloor = rateOf((t) => shooting.wrist.at(t).y);
-  const overHips = rateOf((t) => shooting.wrist.at(t).y - middle.hip.at(t).y);
+  const overFloor = rateOf((t) => carrying.wrist.at(t).y);
+  const overHips = rateOf((t) => carrying.wrist.at(t).y - middle.hip.at(t).y);
   const speed = (t: number) => Math.max(overFloor(t), overHips(t));
   const fastest = highest(speed, [earliest, 0]).value;
   const paused = meanOver((t) => ramp(speed(t) / fastest, 0.28, 0.12), rise) * (rise[1] - rise[0]);
@@ -24,7 +24,7 @@ function readPause(shot: Shot): Reading | null {
     value: paused,
     leeway: JUMP_SHOT_GRACE_SEC * phases.jump,
     at: lowest(speed, rise).t,
-    sight: Math.min(byTheClock(shot), sightOf([shooting.wrist], rise)),
+    sight: Math.min(byTheClock(shot), sightOf([carrying.wrist], rise)),
   };
 }
 

@@ -22,15 +22,17 @@ export const releaseHeight: Rule = {
     {
       label: 'Wrist height at release',
       unit: 'stature',
-      read({ shooting, middle, phases }) {
-        const grounded = around(phases.load, 0.08);
+      read({ carrying, middle, phases }) {
+        const standing = phases.loadSeen ? phases.load : phases.land;
+        if (standing === null) return null;
+        const grounded = phases.loadSeen ? around(standing, 0.08) : around(standing + 0.12, 0.05);
         const floor = meanOver((t) => middle.ankle.at(t).y, grounded) - ANKLE;
         // The wrist's top is within a finger of where the ball leaves, and does not hang on the exact frame.
         const release = [-0.03, 0.08] as const;
         return {
-          value: highest((t) => shooting.wrist.at(t).y, release).value - floor,
+          value: highest((t) => carrying.wrist.at(t).y, release).value - floor,
           at: 0,
-          sight: Math.min(sightOf([shooting.wrist], release), sightOf([middle.ankle], grounded)),
+          sight: Math.min(sightOf([carrying.wrist], release), sightOf([middle.ankle], grounded)),
         };
       },
       saw: (value) => `your wrist was ${offset(value - 1, 'above', 'below', 'level with')} your standing height`,

@@ -1,6 +1,7 @@
 import type { Bands, DrillSteps, Unit } from '@shot-analysis/core';
 import type { Shot } from '../phases/shot.ts';
 import type { Band, Edge } from '../scoring/band.ts';
+import { inUnit } from '../scoring/rounding.ts';
 
 export interface Reading {
   value: number;
@@ -55,9 +56,11 @@ export interface Rule {
   youthFloor?: number;
 }
 
-export function bandOf({ low, high }: Measure, bands: Bands, leeway = 0): Band {
+export function bandOf({ low, high, unit }: Measure, bands: Bands, leeway = 0): Band {
   const edge = (fault: Fault): Edge => (bands === 'youth' && fault.youth) || fault;
   const raised = (fault: Fault): Edge =>
-    fault.good + leeway > edge(fault).good ? { good: fault.good + leeway, fault: fault.fault + leeway } : edge(fault);
+    fault.good + leeway > edge(fault).good
+      ? { good: inUnit(fault.good + leeway, unit), fault: fault.fault + leeway }
+      : edge(fault);
   return { low: low && edge(low), high: high && raised(high) };
 }

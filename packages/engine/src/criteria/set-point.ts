@@ -5,12 +5,12 @@ import type { Shot } from '../phases/shot.ts';
 import { ESTIMATE, fromSide, fromTrueSide, sightOf } from '../scoring/sight.ts';
 import type { Reading, Rule } from './rule.ts';
 
-function ballFromEyes({ ball, middle, shooting, phases }: Shot, axis: 'x' | 'y', view: number): Reading {
+function ballFromEyes({ ball, middle, carrying, phases }: Shot, axis: 'x' | 'y', view: number): Reading {
   const set = around(phases.set, 0.03);
   return {
     value: meanOver((t) => ball(t)[axis] - middle.eye.at(t)[axis], set),
     at: phases.set,
-    sight: Math.min(view, mix(ESTIMATE, 1, ball(phases.set).sighted), sightOf([shooting.wrist, middle.eye], set)),
+    sight: Math.min(view, mix(ESTIMATE, 1, ball(phases.set).sighted), sightOf([carrying.wrist, middle.eye], set)),
   };
 }
 
@@ -38,9 +38,10 @@ export const setPoint: Rule = {
       label: 'Ball above the eyes at the set point',
       unit: 'stature',
       read: (shot) => ballFromEyes(shot, 'y', Math.max(ESTIMATE, fromSide(shot))),
-      saw: (value) => `as your arm began to push, it was ${offset(value, 'above', 'below', 'level with')} your eyes`,
-      aim: 'the ball at your forehead or just above it',
-      youthAim: 'the ball anywhere from your shoulder to just above your forehead',
+      saw: (value) =>
+        `as your arm began to push, its middle was ${offset(value, 'above', 'below', 'level with')} your eyes`,
+      aim: 'eye level to 1½ balls higher',
+      youthAim: 'anywhere from your shoulder to 1½ balls above your eyes',
       praise: 'you set the ball at a good height',
       low: {
         good: 0,
@@ -66,7 +67,7 @@ export const setPoint: Rule = {
       unit: 'stature',
       read: (shot) => ballFromEyes(shot, 'x', fromTrueSide(shot)),
       saw: (value) =>
-        `as your arm began to push, it was ${offset(value, 'in front of', 'behind', 'right above')} your eyes`,
+        `as your arm began to push, its middle was ${offset(value, 'in front of', 'behind', 'right above')} your eyes`,
       aim: 'the ball just in front of your forehead',
       praise: 'you set the ball in front of your forehead',
       low: {

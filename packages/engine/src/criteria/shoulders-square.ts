@@ -7,13 +7,15 @@ import type { Rule } from './rule.ts';
 
 /** Between the shoulder landmarks, in statures. */
 const SHOULDERS = 0.21;
+/** The model moves a shoulder back as its arm goes up, which looks like this much turning away. */
+const RAISED_ARM_DEG = 10;
 const RELEASE = around(0.02, 0.06);
 
 /** Degrees by which the shoulder line is turned from the camera's line of sight, positive with the shooting side ahead. */
-function turnOver({ shooting, guide, direction }: Shot, span: Span): number {
+function turnOver({ shooting, guide, direction, isShootingSideNear }: Shot, span: Span): number {
   const gap = (axis: 'x' | 'z') =>
     meanOver((t) => shooting.shoulder.world(t)[axis] - guide.shoulder.world(t)[axis], span);
-  return toDegrees(Math.atan2(direction * gap('x'), gap('z')));
+  return toDegrees(Math.atan2(direction * gap('x'), (isShootingSideNear ? -1 : 1) * gap('z')));
 }
 
 const LINE_SHOTS = {
@@ -33,9 +35,12 @@ export const shouldersSquare: Rule = {
       label: 'Shoulder turn from dip to release',
       unit: 'degrees',
       read(shot) {
-        const change = Math.abs(turnOver(shot, RELEASE) - turnOver(shot, around(shot.phases.load, 0.08)));
+        if (!shot.phases.loadSeen) return null;
+        const change = turnOver(shot, around(0.05, 0.13)) - turnOver(shot, around(shot.phases.load - 0.03, 0.12));
+        const shortestWay = ((change + 540) % 360) - 180;
         return {
-          value: Math.min(change, 360 - change),
+          value: Math.abs(shortestWay),
+          leeway: shortestWay < 0 ? RAISED_ARM_DEG : 0,
           at: 0,
           sight: Math.min(ESTIMATE, sightOf([shot.middle.shoulder], RELEASE)),
         };

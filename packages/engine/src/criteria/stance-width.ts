@@ -31,7 +31,7 @@ const ANKLES = {
   label: 'Distance between the ankles',
   unit: 'stature' as const,
   saw: (value: number) => `your ankles were ${length(value)} apart`,
-  aim: 'feet about as wide as your shoulders',
+  aim: 'one to two balls, about as wide as your shoulders',
   praise: 'you had a solid base',
 };
 
@@ -39,7 +39,7 @@ const NARROW = {
   name: 'narrow_stance',
   verdict: (too: string) => `your feet were ${too} close together`,
   cure: 'Step a bit wider so that you do not wobble as you rise.',
-  youthCure: 'Stand so that a ball could just roll between your feet.',
+  youthCure: 'Stand as if you were about to jump, with each foot under a shoulder.',
   drill: {
     name: 'Two tape marks',
     setUp: 'Put two marks on the floor, as wide as your shoulders. Hop onto them and shoot.',
@@ -74,7 +74,7 @@ export const stanceWidth: Rule = {
     {
       ...ANKLES,
       read: readAcross,
-      low: { ...NARROW, good: 0.13, fault: 0.07 },
+      low: { ...NARROW, good: 0.14, fault: 0.08 },
       high: { ...WIDE, good: 0.28, fault: 0.36, youth: { good: 0.31, fault: 0.39 } },
     },
     // From the side the width lies along the line of sight, so only feet together or very wide can be told.

@@ -28,6 +28,8 @@ const USUAL_PUSH_SEC = 0.11;
 const LONGEST_PUSH_SEC = 0.25;
 /** A jump stays near its top for about this long. A set shot may stay up for longer, which does not count. */
 const TOP_SEC = 0.13;
+/** Statures a second. Hips that rise slower than this as the clip starts have hardly left the bottom. */
+const SLOW_RISE = 0.12;
 const SET_ELBOW = 90;
 /** This near its lowest or highest point, a part counts as there: the extreme itself wanders along a flat stretch. */
 const NEAR_BOTTOM = 0.005;
@@ -46,10 +48,11 @@ function lastDip(height: Signal, from: number, earliest: number): { t: number; v
 /** Where the last push of the legs begins. An earlier, deeper crouch, such as for a dribble, is no part of the shot. */
 function findLoad(hips: Signal, ankles: Signal, earliest: number): Pick<ShotPhases, 'load' | 'loadSeen'> {
   // Half the feet's height is taken off, so that neither a moving camera nor feet tucked up in a hop make a dip.
-  const rising = rateOf((t) => hips(t) - ankles(t) / 2, 0.04);
+  const rising = rateOf((t) => hips(t) - ankles(t) / 2, 0.06);
   const push = highest((t) => rising(t) * ramp(t, -LONGEST_RISE_SEC, -0.4), [earliest, 0]);
   const begins = firstMoment(push.t, Math.min(push.t, earliest + 0.02), (t) => rising(t) < 0.1 * push.value);
-  return { load: Math.min(begins ?? earliest, -SHORTEST_PUSH_SEC), loadSeen: begins !== undefined };
+  const loadSeen = begins !== undefined || rising(earliest + 0.06) < SLOW_RISE;
+  return { load: Math.min(begins ?? earliest, -SHORTEST_PUSH_SEC), loadSeen };
 }
 
 function findSet({ shooting, yaw }: Shooter, earliest: number): number {
@@ -61,8 +64,8 @@ function findSet({ shooting, yaw }: Shooter, earliest: number): number {
   return mix(opens, Math.max(earliest, -USUAL_PUSH_SEC), ramp(Math.abs(yaw), 35, 60));
 }
 
-function findPocket({ shooting, middle }: Shooter, set: number, earliest: number, start: number): number | null {
-  const height: Signal = (t) => shooting.wrist.at(t).y;
+function findPocket({ carrying, middle }: Shooter, set: number, earliest: number, start: number): number | null {
+  const height: Signal = (t) => carrying.wrist.at(t).y;
   const lift = firstMoment(set, earliest, (t) => height(t) < middle.shoulder.at(t).y - 0.03) ?? earliest;
   const dip = lift > earliest ? lastDip(height, lift, earliest) : lowest(height, [earliest, set]);
   const startsMidRise = dip.t < start + 0.02 && rateOf(height)(start + 0.03) > 0.3;

@@ -2,7 +2,7 @@ import type { Replay, ReplayJoint } from '@shot-analysis/core';
 import { REPLAY_JOINTS } from '@shot-analysis/core';
 import type { Skeleton, Track } from '../body/skeleton.ts';
 import type { BallSighting, Picture, Point, ShotObservation } from '../observation.ts';
-import { rounded } from '../scoring/rows.ts';
+import { rounded } from '../scoring/rounding.ts';
 
 /** The app draws between frames, so more than 30 a second would only make the result larger. */
 const SHORTEST_STEP_SEC = 1 / 32;

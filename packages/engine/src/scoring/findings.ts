@@ -2,6 +2,7 @@ import { type Bands, type Confidence, MAX_CRITERION_SCORE } from '@shot-analysis
 import { bandOf, type Fault, type Measure, type Reading, type Rule } from '../criteria/rule.ts';
 import type { Shot } from '../phases/shot.ts';
 import { type Band, scoreInBand } from './band.ts';
+import { inUnit } from './rounding.ts';
 import { confidenceAt, scoreFloorAt } from './sight.ts';
 
 /** A measure held against its band. */
@@ -13,17 +14,27 @@ export interface Finding {
   /** The score before rounding. */
   points: number;
   score: number;
-  /** Null when the value is too near the band to cost a point. */
+  /** Null inside the band. */
   fault: Fault | null;
 }
 
 export function assess(rule: Rule, measure: Measure, reading: Reading, bands: Bands): Finding {
+  const value = inUnit(reading.value, measure.unit);
   const band = bandOf(measure, bands, reading.leeway);
-  const inBand = scoreInBand(reading.value, band);
+  const inBand = scoreInBand(value, band);
   const points = Math.max(inBand.points, scoreFloorAt(reading.sight), (bands === 'youth' && rule.youthFloor) || 0);
-  const score = Math.round(points);
-  const fault = (score < MAX_CRITERION_SCORE && inBand.miss && measure[inBand.miss]) || null;
-  return { measure, reading, band, confidence: confidenceAt(reading.sight), points, score, fault };
+  // Only a value inside the band earns full marks, so that praise never stands beside a missed target.
+  const score = Math.min(Math.round(points), MAX_CRITERION_SCORE - (inBand.miss ? 1 : 0));
+  const fault = (inBand.miss && measure[inBand.miss]) ?? null;
+  return {
+    measure,
+    reading: { ...reading, value },
+    band,
+    confidence: confidenceAt(reading.sight),
+    points,
+    score,
+    fault,
+  };
 }
 
 /** The lowest-scoring measure that was seen; of equals, a measured one, and then the first. Null if none was seen. */
