@@ -1,8 +1,9 @@
 import type { Retake } from '@shot-analysis/core';
+import { clamp } from '../body/geometry.ts';
+import type { Joint } from '../body/shooter.ts';
 import { meanOver, type Span } from '../body/signal.ts';
 import type { Picture } from '../observation.ts';
 import type { Shot } from '../phases/shot.ts';
-import type { Joint } from '../body/shooter.ts';
 
 export const MOST_ROWS_NOT_SEEN = 6;
 
@@ -12,7 +13,8 @@ const SMALLEST_STATURE_PX = 140;
 
 /** What is wrong with the filming, each with its cure, the likeliest cause first. */
 function flawsOf({ middle, shooting, skeleton, phases, view }: Shot, picture: Picture): string[] {
-  const isCutOff = ({ inPicture }: Joint, span: Span) => meanOver(inPicture, span) < 0.7;
+  const isCutOff = ({ inPicture }: Joint, span: Span) =>
+    meanOver((t) => inPicture(clamp(t, ...skeleton.span)), span) < 0.7;
   const flaws: [boolean, string][] = [
     [isCutOff(middle.ankle, THE_SHOT), 'Your feet are out of the picture. Step back until the camera shows your feet.'],
     [
