@@ -13,7 +13,11 @@ export function seededDice(seed: number) {
 export function createBadNetwork(seed: number) {
   const dice = seededDice(seed);
   const held: (() => unknown)[] = [];
+  let mended = false;
   const atServer = new Set<Promise<unknown>>();
+
+  /** The notes of each write that has reached the server. */
+  const deliveredNotes = new Set<string | null>();
 
   const hold = () => new Promise((resolve) => held.push(() => resolve(null)));
   const lose = () => Promise.reject(new Error('lost'));
@@ -31,12 +35,13 @@ export function createBadNetwork(seed: number) {
 
   const network: Network = (deliver, request) => {
     function deliverTracked() {
+      if (request.method === 'put') deliveredNotes.add(JSON.parse(request.data).notes);
       const reply = deliver();
       const done = reply.finally(() => atServer.delete(done));
       atServer.add(done);
       return reply;
     }
-    if (dice.below(10) < 7) return deliverTracked();
+    if (mended || dice.below(10) < 7) return deliverTracked();
     const fault = dice.pick(Object.keys(behaviours));
     if (request.method === 'put' || request.method === 'delete') faults[fault]!++;
     return behaviours[fault]!(deliverTracked, request);
@@ -53,9 +58,11 @@ export function createBadNetwork(seed: number) {
     await settle();
   }
 
-  async function releaseAll() {
+  /** Ends the faults, and lets whatever was still on its way arrive. */
+  async function mend() {
+    mended = true;
     while (held.length > 0) await releaseOne();
   }
 
-  return { network, faults, settle, releaseOne, releaseAll };
+  return { network, faults, deliveredNotes, settle, releaseOne, mend };
 }

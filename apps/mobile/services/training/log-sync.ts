@@ -94,8 +94,10 @@ export async function openLogSync({ request, storage, copy, outbox, now, onProgr
   /** Fetches what is new, then sends what is due. Throws when something has to be tried again. */
   async function round(): Promise<void> {
     const startedAt = now();
+    // A change made during the fetch waits for the next round: against this one's server time it would seem future.
+    const earlier = new Set([...outbox.byEntry().values()].map(([change]) => change.key));
     const serverTime = await pull().finally(outbox.reload);
-    const due = [...outbox.byEntry().values()].filter(([change]) => isDue(change, startedAt));
+    const due = [...outbox.byEntry().values()].filter(([it]) => earlier.has(it.key) && isDue(it, startedAt));
     for (const [change] of due) if (!isWrite(change)) released.add(change.key);
     onProgress();
     await copy.save();

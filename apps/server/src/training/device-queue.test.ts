@@ -49,6 +49,24 @@ describe('the queue', () => {
     expect(await minutesOnServer()).toEqual([20]);
   });
 
+  it('keeps the time of an edit that is made while a slow reply is on its way', async () => {
+    const other = await (await createDevice(server, user)).launch();
+    device.network = async (deliver) => {
+      const reply = await deliver();
+      device.network = goodNetwork;
+      for (const [it, minutes] of [
+        [other, 10],
+        [app, 20],
+      ] as const) {
+        server.clock.advance(MINUTE);
+        await it.save(FIRST, session(minutes));
+      }
+      return reply;
+    };
+    for (const it of [app, other, app]) await it.sync();
+    expect(await minutesOnServer()).toEqual([20]);
+  });
+
   it('keeps an edit that is made after the clock has jumped back', async () => {
     await app.save(FIRST, session(10));
     await app.sync();

@@ -3,7 +3,7 @@ import { v5 } from 'uuid';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { createBadNetwork, seededDice } from '../../test/bad-network.ts';
 import { startTestServer, type TestServer } from '../../test/test-server.ts';
-import { createDevice, entriesOnServer, goodNetwork, noNetwork } from '../../test/training-device.ts';
+import { createDevice, entriesOnServer, noNetwork } from '../../test/training-device.ts';
 import { DAY, HOUR, SECOND } from '../platform/clock.ts';
 
 const OPERATIONS = 1000;
@@ -21,7 +21,7 @@ it.each([
     const dice = seededDice(seed);
     server.clock.set('2026-12-31T21:00:00Z');
     const user = await server.signUp({ timezone: 'UTC' });
-    const { network: flaky, settle, releaseOne, releaseAll, faults } = createBadNetwork(seed + 100);
+    const { network: flaky, settle, releaseOne, mend, faults, deliveredNotes } = createBadNetwork(seed + 100);
 
     const phones = await Promise.all(
       [3 * DAY, -5 * HOUR].map(async (clockErrorMs) => {
@@ -109,9 +109,8 @@ it.each([
       if (dice.below(3) > 0) await releaseOne();
     }
 
-    // The network mends, and whatever was still on its way arrives.
-    for (const { device } of phones) device.network = goodNetwork;
-    await releaseAll();
+    for (const { device } of phones) device.network = flaky;
+    await mend();
     server.clock.advance(HOUR);
     for (const phone of [...phones, ...phones]) {
       await phone.app.sync();
@@ -127,6 +126,8 @@ it.each([
         ? made.filter((it, index) => index === 0 || !editedAway.has(it.notes))
         : made.slice(-1);
       expect(allowed).toContainEqual({ type, minutes, date, notes });
+      const unsent = made.filter((it) => !editedAway.has(it.notes) && !deliveredNotes.has(it.notes));
+      expect(unsent, 'edits that never left their device').toEqual([]);
     }
 
     const byId = (entries: { id: string }[]) =>
