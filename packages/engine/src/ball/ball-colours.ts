@@ -13,12 +13,18 @@ const BINS = SHADES * HUES * HUES;
 /** Keeps the hue of near-black pixels, which is mostly noise, near grey. */
 const DARK = 40;
 
+const SHADE_OF_LIGHT = Uint8Array.from({ length: 766 }, (_, light) => SHADES * Math.sqrt(light / 766));
+
+function hueOf(difference: number, light: number): number {
+  return Math.max(0, Math.min(HUES - 1, (HUES * (0.5 + difference / (light + DARK))) | 0));
+}
+
 function binOf(pixels: Uint8Array, at: number): number {
-  const [red, green, blue] = [pixels[at]!, pixels[at + 1]!, pixels[at + 2]!];
-  const light = red + green + blue;
-  const hue = (difference: number) =>
-    Math.max(0, Math.min(HUES - 1, Math.floor(HUES * (0.5 + difference / (light + DARK)))));
-  return (Math.floor(SHADES * Math.sqrt(light / 766)) * HUES + hue(red - green)) * HUES + hue(green - blue);
+  const green = pixels[at + 1]!;
+  const light = pixels[at]! + green + pixels[at + 2]!;
+  return (
+    (SHADE_OF_LIGHT[light]! * HUES + hueOf(pixels[at]! - green, light)) * HUES + hueOf(green - pixels[at + 2]!, light)
+  );
 }
 
 /** Shares of the pixels in each bin, spread to the neighbouring bins. */
@@ -40,9 +46,15 @@ function histogram(areas: { picture: Thumbnail; box: Box; holds?: (x: number, y:
     [HUES, 0.2],
     [HUES * HUES, 0.28],
   ] as const) {
-    counts = counts.map(
-      (count, bin, all) => (1 - 2 * spread) * count + spread * ((all[bin - stride] ?? 0) + (all[bin + stride] ?? 0)),
-    );
+    const spreadOut = new Float32Array(BINS);
+    for (let bin = 0; bin < BINS; bin++) {
+      const count = counts[bin]!;
+      if (count === 0) continue;
+      spreadOut[bin]! += (1 - 2 * spread) * count;
+      if (bin >= stride) spreadOut[bin - stride]! += spread * count;
+      if (bin + stride < BINS) spreadOut[bin + stride]! += spread * count;
+    }
+    counts = spreadOut;
   }
   return counts.map((count) => count / Math.max(1, total));
 }

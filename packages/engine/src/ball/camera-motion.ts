@@ -1,3 +1,4 @@
+import { distance } from '../body/geometry.ts';
 import type { Point } from '../observation.ts';
 import { median } from '../people/statistics.ts';
 import type { Box } from '../video/frame.ts';
@@ -20,6 +21,7 @@ const FAINTEST_CORNER = 150;
 const LARGEST_JERK = 9;
 /** Frames are matched to a key frame, not to their neighbours, so that errors do not add up. */
 const KEY_LASTS = { frames: 12, travel: 8 };
+const AGREEMENT = 0.5;
 const LARGEST_STILL_SHIFT = 0.2;
 
 /** How far the background has moved since the first green thumbnail. `people` holds the area to ignore in each. */
@@ -49,7 +51,9 @@ export function findCameraMotion(greens: Thumbnail[], people: Box[]): Point[] {
 }
 
 function cornerAt({ width, pixels }: Thumbnail, x: number, y: number): Corner {
-  let [xx, xy, yy] = [0, 0, 0];
+  let xx = 0;
+  let xy = 0;
+  let yy = 0;
   for (let row = y - HALF_PATCH; row <= y + HALF_PATCH; row++) {
     for (let at = row * width + x - HALF_PATCH; at <= row * width + x + HALF_PATCH; at++) {
       const across = (pixels[at + 1]! - pixels[at - 1]!) / 2;
@@ -80,11 +84,16 @@ function findCorners(picture: Thumbnail, person: Box): Corner[] {
 
 function matchCorners(key: Thumbnail, picture: Thumbnail, corners: Corner[], expected: Point): Point | null {
   if (corners.length < FEWEST_CORNERS) return null;
-  const rough = roughShift(key, picture, corners, expected);
-  const exact = corners.flatMap((corner) => exactShift(key, picture, corner, rough) ?? []);
-  return exact.length < FEWEST_CORNERS
-    ? null
-    : { x: median(exact.map(({ x }) => x)), y: median(exact.map(({ y }) => y)) };
+  function startingAt(rough: Point) {
+    const exact = corners.flatMap((corner) => exactShift(key, picture, corner, rough) ?? []);
+    const shift = { x: median(exact.map(({ x }) => x)), y: median(exact.map(({ y }) => y)) };
+    return { shift, found: exact.length, agreeing: exact.filter((one) => distance(one, shift) < AGREEMENT).length };
+  }
+  // The camera mostly carries on as it was going, which spares the search.
+  const steady = startingAt(expected);
+  if (steady.agreeing >= 0.6 * corners.length) return steady.shift;
+  const searched = startingAt(roughShift(key, picture, corners, expected));
+  return searched.found < FEWEST_CORNERS ? null : searched.shift;
 }
 
 /** The whole-pixel shift at which the corners, sparsely sampled, match best. */
@@ -123,8 +132,11 @@ function exactShift(key: Thumbnail, picture: Thumbnail, corner: Corner, rough: P
   let { x, y } = rough;
   for (let step = 0; step < 5; step++) {
     if (depthInside(picture, { x: corner.x + x, y: corner.y + y }) <= HALF_PATCH + 1) return null;
-    const [u, v, offset] = [x - Math.floor(x), y - Math.floor(y), Math.floor(y) * width + Math.floor(x)];
-    let [pullX, pullY] = [0, 0];
+    const u = x - Math.floor(x);
+    const v = y - Math.floor(y);
+    const offset = Math.floor(y) * width + Math.floor(x);
+    let pullX = 0;
+    let pullY = 0;
     for (let row = corner.y - HALF_PATCH; row <= corner.y + HALF_PATCH; row++) {
       for (let at = row * width + corner.x - HALF_PATCH; at <= row * width + corner.x + HALF_PATCH; at++) {
         const to = at + offset;
@@ -135,9 +147,11 @@ function exactShift(key: Thumbnail, picture: Thumbnail, corner: Corner, rough: P
         pullY += (error * (key.pixels[at + width]! - key.pixels[at - width]!)) / 2;
       }
     }
-    const [dx, dy] = [(yy * pullX - xy * pullY) / (xx * yy - xy * xy), (xx * pullY - xy * pullX) / (xx * yy - xy * xy)];
-    [x, y] = [x + dx, y + dy];
-    if (Math.hypot(dx, dy) < 0.03) break;
+    const dx = (yy * pullX - xy * pullY) / (xx * yy - xy * xy);
+    const dy = (xx * pullY - xy * pullX) / (xx * yy - xy * xy);
+    x += dx;
+    y += dy;
+    if (Math.abs(dx) + Math.abs(dy) < 0.06) break;
   }
   return Math.hypot(x - rough.x, y - rough.y) < HALF_PATCH ? { x, y } : null;
 }

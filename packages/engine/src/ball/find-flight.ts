@@ -1,13 +1,15 @@
 import { distance, minus, ramp, toRadians } from '../body/geometry.ts';
 import { sum } from '../body/signal.ts';
 import type { Point } from '../observation.ts';
+import { liftUpTo } from './lift.ts';
 import { movingBlobs } from './moving-blobs.ts';
 import { distanceToHands, handHeight, higherWrist, type Blob, type Still } from './stills.ts';
 import { boxAround, depthInside } from './thumbnail.ts';
 import { ARM_REACH, FINGERTIP_REACH, gravityAtSpeed, STATURE, USUAL_RADIUS } from './units.ts';
 
-/** A shot leaves a hand that is at least this far over the shoulders. */
+/** A shot leaves a hand that is at least this far over the shoulders, and has just risen. */
 const LOWEST_HAND = 0.04 * STATURE;
+const LEAST_HAND_RISE = 0.06 * STATURE;
 const FIRST_SIGHTING_REACH = 0.42 * STATURE;
 /** Per second of the file: from an eighth of a soft shot's speed to a heave's. */
 const SPEED = { least: 0.25 * STATURE, most: 8 * STATURE };
@@ -18,11 +20,12 @@ const RECENT_BLOBS = 4;
 
 /** The best run of moving, ball-sized blobs that rises away from a raised hand. It may be noise: see `evidenceFor`. */
 export function findFlight(stills: Still[]): Blob[] {
-  const nearHands = stills.map((still, index) => {
-    const isRaised = stills
-      .slice(Math.max(0, index - 2), index + 1)
-      .some((recent) => handHeight(recent) >= LOWEST_HAND);
-    return isRaised ? blobsOverHands(stills, index) : [];
+  const nearHands = stills.map((_, index) => {
+    const heights = liftUpTo(stills, index).map(handHeight);
+    const height = Math.max(...heights.slice(-3));
+    return height >= LOWEST_HAND && height - Math.min(...heights) >= LEAST_HAND_RISE
+      ? blobsOverHands(stills, index)
+      : [];
   });
   let best: Blob[] = [];
   nearHands.forEach((blobs, index) => {

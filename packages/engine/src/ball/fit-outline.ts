@@ -5,7 +5,8 @@ import { fromFrame, toFrame, type Spot } from './stills.ts';
 import { colourGap } from './thumbnail.ts';
 import { STATURE } from './units.ts';
 
-const RAYS = Array.from({ length: 40 }, (_, ray) => ({
+/** Around the circle and back to the first. */
+const RAYS = Array.from({ length: 41 }, (_, ray) => ({
   x: Math.cos((Math.PI * (ray + 0.5)) / 20),
   y: Math.sin((Math.PI * (ray + 0.5)) / 20),
 }));
@@ -13,6 +14,7 @@ const RAYS = Array.from({ length: 40 }, (_, ray) => ({
 const RADII = Array.from({ length: 15 }, (_, step) => 0.05 * STATURE * 1.05 ** step);
 /** In radii: how far to each side of the outline its two colours are read. */
 const EDGE_WIDTH = 0.1;
+const CLUTTER_WEIGHT = 0.7;
 
 /**
  * How much more sharply the colour changes across a circle in the full frame than along it, so that clutter counts
@@ -20,19 +22,26 @@ const EDGE_WIDTH = 0.1;
  */
 function outlineStrength({ width, height, rgb }: Frame, centre: Point, radius: number): number {
   const edge = Math.max(1, EDGE_WIDTH * radius);
-  const byteAt = (x: number, y: number) => 3 * (Math.floor(y) * width + Math.floor(x));
   let total = 0;
   let seen = 0;
+  let lastOuter = -1;
+  let lastInner = -1;
   for (const ray of RAYS) {
     const x = centre.x + ray.x * radius;
     const y = centre.y + ray.y * radius;
-    if (x < edge || y < edge || x >= width - edge || y >= height - edge) continue;
-    const dx = ray.x * edge;
-    const dy = ray.y * edge;
-    const across = colourGap(rgb, byteAt(x + dx, y + dy), rgb, byteAt(x - dx, y - dy));
-    const along = colourGap(rgb, byteAt(x - dy, y + dx), rgb, byteAt(x + dy, y - dx));
-    total += Math.sqrt(across) - 0.7 * Math.sqrt(along);
-    seen++;
+    if (x < edge || y < edge || x >= width - edge || y >= height - edge) {
+      lastOuter = -1;
+      continue;
+    }
+    const outer = 3 * (Math.floor(y + ray.y * edge) * width + Math.floor(x + ray.x * edge));
+    const inner = 3 * (Math.floor(y - ray.y * edge) * width + Math.floor(x - ray.x * edge));
+    if (lastOuter >= 0) {
+      const along = (colourGap(rgb, outer, rgb, lastOuter) + colourGap(rgb, inner, rgb, lastInner)) / 2;
+      total += Math.sqrt(colourGap(rgb, outer, rgb, inner)) - CLUTTER_WEIGHT * Math.sqrt(along);
+      seen++;
+    }
+    lastOuter = outer;
+    lastInner = inner;
   }
   return total / Math.max(seen, RAYS.length / 2);
 }

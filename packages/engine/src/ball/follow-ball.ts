@@ -51,7 +51,7 @@ export function followBall({ frames, poses }: BallWindow): BallFinding {
 function findShot(stills: Still[]): Shot | NoShotReason {
   const run = findFlight(stills);
   const inSight = evidenceFor(run) >= LEAST_FLIGHT_EVIDENCE ? shotInSight(stills, run) : 'no_ball';
-  return typeof inSight === 'string' ? shotOutOfSight(stills) : inSight;
+  return inSight === 'no_ball' || inSight === 'never_left_hands' ? shotOutOfSight(stills) : inSight;
 }
 
 function inFramePixels({ radius, held, flight, launch }: Shot, step: number): BallTrack {

@@ -1,9 +1,10 @@
 import { sum } from '../body/signal.ts';
 import { learnBallColours } from './ball-colours.ts';
 import { centreOnOutline, fitRadius } from './fit-outline.ts';
+import type { BallLook } from './held-candidates.ts';
 import { liftUpTo } from './lift.ts';
 import type { Blob, Still } from './stills.ts';
-import { trackHeld, type BallLook } from './track-held.ts';
+import { trackHeld } from './track-held.ts';
 import { STATURE, USUAL_RADIUS } from './units.ts';
 
 /** The ball beside an adult and beside a child. */

@@ -15,43 +15,45 @@ export function emptyMap({ x, y, width, height }: Box): ScoreMap {
 }
 
 /** The mean over a square around each pixel, of the part that lies in the map. */
-export function blur(map: ScoreMap, reach: number): ScoreMap {
+function blur(map: ScoreMap, reach: number): ScoreMap {
   const { width, height, values } = map;
-  const stride = width + 1;
-  const sums = new Float32Array(stride * (height + 1));
-  for (let y = 0; y < height; y++) {
-    for (let x = 0, row = 0; x < width; x++) {
-      row += values[y * width + x]!;
-      sums[(y + 1) * stride + x + 1] = sums[y * stride + x + 1]! + row;
-    }
-  }
   const blurred = emptyMap(map);
-  for (let y = 0; y < height; y++) {
-    const top = Math.max(0, y - reach);
-    const bottom = Math.min(height, y + reach + 1);
-    for (let x = 0; x < width; x++) {
-      const left = Math.max(0, x - reach);
-      const right = Math.min(width, x + reach + 1);
-      const sum =
-        sums[bottom * stride + right]! -
-        sums[bottom * stride + left]! -
-        sums[top * stride + right]! +
-        sums[top * stride + left]!;
-      blurred.values[y * width + x] = sum / ((bottom - top) * (right - left));
+  const out = blurred.values;
+  // Running sums: down each column, and then along the row of those.
+  const columns = new Float64Array(width);
+  for (let y = -reach; y < height; y++) {
+    if (y + reach < height) for (let x = 0, at = (y + reach) * width; x < width; x++) columns[x]! += values[at + x]!;
+    if (y > reach) for (let x = 0, at = (y - reach - 1) * width; x < width; x++) columns[x]! -= values[at + x]!;
+    if (y < 0) continue;
+    const rows = Math.min(height, y + reach + 1) - Math.max(0, y - reach);
+    for (let x = -reach, sum = 0, count = 0; x < width; x++) {
+      if (x + reach < width) {
+        sum += columns[x + reach]!;
+        count += rows;
+      }
+      if (x > reach) {
+        sum -= columns[x - reach - 1]!;
+        count -= rows;
+      }
+      if (x >= 0) out[y * width + x] = sum / count;
     }
   }
   return blurred;
 }
 
+/** The mean within a disc around each pixel, for which the square inside it stands in. */
+export function discMean(map: ScoreMap, radius: number): ScoreMap {
+  return blur(map, Math.round(0.7 * radius));
+}
+
 /** How much higher the map is within a disc around each pixel than just outside it: 1 for a lone full disc. */
-export function discContrast(map: ScoreMap, radius: number): ScoreMap {
-  const [near, far] = [Math.round(0.75 * radius), Math.round(1.7 * radius)];
-  const [inner, outer] = [blur(map, near), blur(map, far)];
-  const discShare = (Math.PI * radius ** 2) / (2 * far + 1) ** 2;
-  for (let at = 0; at < inner.values.length; at++) {
-    inner.values[at] = (inner.values[at]! - outer.values[at]!) / (1 - discShare);
-  }
-  return inner;
+export function discContrast(map: ScoreMap, radius: number, within = discMean(map, radius)): ScoreMap {
+  const reach = Math.round(1.7 * radius);
+  const contrast = blur(map, reach);
+  const { values } = contrast;
+  const scale = 1 / (1 - (Math.PI * radius ** 2) / (2 * reach + 1) ** 2);
+  for (let at = 0; at < values.length; at++) values[at] = (within.values[at]! - values[at]!) * scale;
+  return contrast;
 }
 
 /** The highest local maxima, best first, no two within `spacing`. */
@@ -68,8 +70,12 @@ export function findPeaks(
   for (let at = 0; at < values.length; at++) {
     const score = values[at]!;
     if (score < least) continue;
-    const [x, y] = [at % width, Math.floor(at / width)];
-    const [left, right, up, down] = [valueAt(x - 1, y), valueAt(x + 1, y), valueAt(x, y - 1), valueAt(x, y + 1)];
+    const x = at % width;
+    const y = (at - x) / width;
+    const left = valueAt(x - 1, y);
+    const right = valueAt(x + 1, y);
+    const up = valueAt(x, y - 1);
+    const down = valueAt(x, y + 1);
     if (score < Math.max(left, right, up, down)) continue;
     maxima.push({ x: map.x + x + summit(left, score, right), y: map.y + y + summit(up, score, down), score });
   }

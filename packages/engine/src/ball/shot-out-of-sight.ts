@@ -1,18 +1,21 @@
 import { between, distance } from '../body/geometry.ts';
 import { findRelease } from './find-release.ts';
 import { centreOnOutline } from './fit-outline.ts';
+import { CONVINCING_SHARE, SURELY_A_BALL, type HeldBlob } from './held-candidates.ts';
 import { learnLook } from './learn-look.ts';
 import { atBestIn, liftUpTo, topOfRaise } from './lift.ts';
 import type { NoShotReason, Shot } from './shot.ts';
 import { higherWrist, type Spot, type Still } from './stills.ts';
 import { depthInside } from './thumbnail.ts';
-import { CONVINCING_SHARE, SURELY_A_BALL, trackHeld, type HeldBlob } from './track-held.ts';
+import { trackHeld } from './track-held.ts';
 import { STATURE, USUAL_RADIUS } from './units.ts';
 
 /** Clasped hands are about as large as a ball, but not this round. */
 const PLAINLY_ROUND = 0.55;
 /** The ball is taken to have left by the picture's edge if its pace would take it there in this many frames. */
 const FRAMES_TO_EDGE = 4;
+/** The arm's last push speeds the ball up about this much. */
+const LAST_PUSH = 1.4;
 /** A ball in a hand this far inside the picture would show. */
 const HAND_IN_VIEW = 0.12 * STATURE;
 const FEWEST_EMPTY_FRAMES = 5;
@@ -32,16 +35,19 @@ export function shotOutOfSight(stills: Still[]): Shot | NoShotReason {
   if (best < SURELY_A_BALL) return 'no_ball';
 
   const convincing = sightings.filter(({ score }) => score >= CONVINCING_SHARE * best);
-  const rise = lastRise(
+  const raise = [...lift, ...stills.slice(top + 1, top + 1 + lift.length)];
+  const rise = upToHighest(
     stills,
-    convincing,
-    convincing.find(({ still, score }) => lift.includes(still) && score >= best)!,
+    sightings,
+    convincing.filter(({ still }) => raise.includes(still)),
   );
   const [earlier, last] = [rise.slice(-3)[0]!, rise.at(-1)!];
   if (earlier === last || last.y > last.still.head.y - USUAL_RADIUS) return 'never_left_hands';
 
-  const ballAt = (sec: number) =>
-    between(earlier, last, (sec - earlier.still.sec) / (last.still.sec - earlier.still.sec));
+  const ballAt = (sec: number) => {
+    const ahead = (sec - last.still.sec) / (last.still.sec - earlier.still.sec);
+    return between(earlier, last, 1 + ahead * (ahead > 0 ? LAST_PUSH : 1));
+  };
   const after = stills.slice(stills.indexOf(last.still) + 1);
   const soon = after[FRAMES_TO_EDGE - 1];
   if (!soon) return 'clip_ends';
@@ -66,17 +72,13 @@ export function shotOutOfSight(stills: Still[]): Shot | NoShotReason {
   };
 }
 
-/** The sightings from `first` on, for as long as the ball stays in sight and has not passed its highest. */
-function lastRise(stills: Still[], sightings: HeldBlob[], first: HeldBlob): HeldBlob[] {
-  const following = sightings.slice(sightings.indexOf(first));
-  const framesSinceLast = (index: number) =>
-    stills.indexOf(following[index]!.still) - stills.indexOf(following[index - 1]!.still);
-  const lost = following.findIndex(
-    (sighting, index) => index > 0 && framesSinceLast(index) > (sighting.y < sighting.still.head.y ? 1 : 4),
-  );
-  const unbroken = lost < 0 ? following : following.slice(0, lost);
-  const highest = Math.min(...unbroken.map(({ y }) => y));
-  return unbroken.slice(0, unbroken.findIndex(({ y }) => y === highest) + 1);
+/** The sightings up to the ball's highest: its highest convincing one, and any faint ones that carry straight on up. */
+function upToHighest(stills: Still[], sightings: HeldBlob[], convincing: HeldBlob[]): HeldBlob[] {
+  let last = sightings.indexOf(convincing.reduce((a, b) => (b.y < a.y ? b : a)));
+  const carriesOn = (from: HeldBlob, to?: HeldBlob) =>
+    to && to.y < from.y && to.still === stills[stills.indexOf(from.still) + 1];
+  while (carriesOn(sightings[last]!, sightings[last + 1])) last++;
+  return sightings.slice(0, last + 1);
 }
 
 function showsHands(still: Still): boolean {

@@ -13,11 +13,21 @@ export const FINGERTIP_REACH = 0.165 * STATURE;
 /** The same from the shoulders: with a bent or foreshortened arm, usually, and at full stretch. */
 export const ARM_REACH = { short: 0.3 * STATURE, usual: 0.44 * STATURE, full: 0.56 * STATURE };
 
-/** Per real second squared, for a player of 1.8 m. From 1.4 m to 2.1 m it is within 30% of this. */
+/** Per real second squared, for a player of 1.8 m. */
 export const USUAL_GRAVITY = (9.81 / 1.8) * STATURE;
+/** The share by which it differs from what `metreSize` suggests, mostly through the camera's perspective. */
+export const GRAVITY_DOUBT = 0.18;
 
 /** Per real second: a shot from about the free-throw line. */
 export const USUAL_LAUNCH_SPEED = 3.7 * STATURE;
+
+/**
+ * How much larger than usual a metre looks. A child's ball, or one nearer the camera than its owner, is large for the
+ * stature. Balls differ less in size than players do, so the ball has the larger say.
+ */
+export function metreSize(radius: number): number {
+  return (radius / USUAL_RADIUS) ** 0.7;
+}
 
 /** A shot's shape is the same at any playback speed, so its speed on the file's clock tells the gravity to expect. */
 export function gravityAtSpeed(speed: number): number {
