@@ -4,6 +4,7 @@ import type { ScoredShot } from '@shot-analysis/core';
 import { seedAnalysis, shotScoring } from '../apps/server/test/analyses.ts';
 import {
   criterionRows,
+  enlargeText,
   expectVideoAt,
   inspectScreen,
   savedFiles,
@@ -131,6 +132,31 @@ test('a result leads with its score and fixes, labels what was not measured, and
   await expect(opened).toContainText('160 cmTarget: 176 cm or moreDrill');
   await button(page, 'Log this drill').click();
   await expect(page.getByRole('dialog', { name: 'Log training' }).getByLabel(/Notes/)).toHaveValue(drill.name);
+});
+
+test('a result breaks no word at 320 points with the largest text', async ({ server, phone, page }) => {
+  const user = await server.signUp();
+  await seedAnalysis(server, user, { overallScore: 62, at: new Date(Date.now() - 86_400_000) });
+  await page.setViewportSize({ width: 320, height: 568 });
+  await phone.signIn(user, `/result/${await seedAnalysis(server, user, { shot: mixedShot() })}`);
+  await criterionRows(page).nth(12).getByRole('button').click();
+  await expect(shownText(page, 'Target:')).toBeVisible();
+  await enlargeText(page);
+
+  const brokenWords = await page.evaluate(() => {
+    const broken: string[] = [];
+    const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    while (texts.nextNode()) {
+      for (const { 0: word, index } of texts.currentNode.textContent!.matchAll(/[a-z]+/gi)) {
+        const range = document.createRange();
+        range.setStart(texts.currentNode, index);
+        range.setEnd(texts.currentNode, index + word.length);
+        if (range.getClientRects().length > 1) broken.push(word);
+      }
+    }
+    return broken;
+  });
+  expect(brokenWords).toEqual([]);
 });
 
 test('a shared picture holds the name and a frame only when asked, and Delete asks first', async ({

@@ -16,10 +16,11 @@ const storedAnalyses = (server: TestServer) => server.services.db.select().from(
 
 /** The sample clip, padded with an empty box so that it goes up in four parts. */
 async function longUpload() {
-  const padding = Buffer.alloc(3 * MEGABYTE);
+  const clip = await readFile(SAMPLE_CLIP);
+  const padding = Buffer.alloc(4 * MEGABYTE - clip.length);
   padding.writeUInt32BE(padding.length);
   padding.write('free', 4);
-  return { name: 'shot.mp4', mimeType: 'video/mp4', buffer: Buffer.concat([await readFile(SAMPLE_CLIP), padding]) };
+  return { name: 'shot.mp4', mimeType: 'video/mp4', buffer: Buffer.concat([clip, padding]) };
 }
 
 /** Notes the megabyte at which each part that gets through starts. Parts from `cutAt` on are lost. */
@@ -71,14 +72,14 @@ test('an upload goes on from where it stopped, after a cut and after a restart',
   await expect(page.getByRole('radio', { name: /^Plan/ })).toBeChecked();
   await page.getByRole('radio', { name: /^Token/ }).click();
   await button(page, 'Analyse shot').click();
-  await expect(page.getByRole('progressbar', { name: /Upload/ })).toHaveAttribute('aria-valuenow', '31');
+  await expect(page.getByRole('progressbar', { name: /Upload/ })).toHaveAttribute('aria-valuenow', '25');
 
   await phone.setOffline(true);
   await expect(shownText(page, 'Upload paused')).toBeVisible();
   await inspectScreen(page, 'upload-paused');
   line.cutAt = 2;
   await phone.setOffline(false);
-  await expect(page.getByRole('progressbar', { name: /Upload/ })).toHaveAttribute('aria-valuenow', '62');
+  await expect(page.getByRole('progressbar', { name: /Upload/ })).toHaveAttribute('aria-valuenow', '50');
 
   await page.goto('about:blank');
   line.cutAt = Infinity;

@@ -163,9 +163,10 @@ test('History pages through 1,000 analyses and keeps only a few screens of them 
   const list = await cards.first().evaluateHandle((card) => card.closest('[tabindex="0"]:not(button)')!);
   let mostDrawn = 0;
   await expect(async () => {
-    await list.evaluate((element) => (element.scrollTop = element.scrollHeight));
+    // An uneven step comes to rest on rows and between them alike.
+    await list.evaluate((element) => (element.scrollTop += 997));
     mostDrawn = Math.max(mostDrawn, await cards.count());
     expect(await cards.last().getAttribute('aria-label')).toContain('11 out of 100');
-  }).toPass({ intervals: [50], timeout: 90_000 });
+  }).toPass({ intervals: [20], timeout: 90_000 });
   expect(mostDrawn).toBeLessThan(150);
 });

@@ -56,6 +56,20 @@ export function savedFiles(page: Page): Promise<string[]> {
   );
 }
 
+/** Enlarges text as a phone's largest setting does: twice the size, or 1.3 times for type that is already large. */
+export function enlargeText(page: Page) {
+  return page.evaluate(() => {
+    const texts = [...document.querySelectorAll<HTMLElement>('[dir=auto]')].map((text) => {
+      const { fontFamily, fontSize, lineHeight } = getComputedStyle(text);
+      return { text, isIcon: !fontFamily.includes('Oswald'), size: parseFloat(fontSize), line: parseFloat(lineHeight) };
+    });
+    for (const { text, size, line } of texts.filter(({ isIcon }) => !isIcon)) {
+      const scale = size >= 24 ? 1.3 : 2;
+      Object.assign(text.style, { fontSize: `${size * scale}px`, lineHeight: `${line * scale}px` });
+    }
+  });
+}
+
 /** The screen passes axe in both themes, and at 320 points no text runs off its side. */
 export async function inspectScreen(page: Page, name: string) {
   await screenshot(page, name);

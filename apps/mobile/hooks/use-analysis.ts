@@ -59,10 +59,11 @@ export function useDeleteAnalysis({ id, userId }: AnalysisSummary) {
       });
       await forgetAnalysis(userId, id);
       dropFromHistory(id);
+      for (const { queryKey } of [analysisQuery(userId, id), savedResultQuery(userId, id)])
+        queryClient.setQueryData(queryKey, null);
       void refreshAnalyses();
       // The next shot's change is now counted from another one.
       void queryClient.invalidateQueries({ queryKey: ['analysis'], predicate: ({ queryKey }) => queryKey[1] !== id });
     },
-    onSuccess: () => queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey.includes(id) }),
   });
 }

@@ -75,8 +75,8 @@ export function ConfirmClip({ draft }: { draft: Draft }) {
         <CreditSourcePicker credits={credits.data} value={source} onChange={setChosen} disabled={Boolean(progress)} />
       )}
       <Text variant="detail" tone="muted">
-        Only you can watch this video. It is stored without sound or location. If the shot can’t be scored, you get the
-        credit back.
+        No other player or coach can watch this video, and it is kept without sound or location. If the shot can’t be
+        scored, you get the credit back.
       </Text>
     </Screen>
   );

@@ -14,13 +14,13 @@ export function DeleteButton({ analysis }: { analysis: Analysis }) {
       ? 'Its video and scores are removed for good. The credit spent on it is not returned.'
       : 'It is removed from your history. The credit that was returned stays yours.';
     if (!(await confirm({ title: 'Delete this analysis?', message, confirmLabel: 'Delete' }))) return;
-    deletion.mutate(undefined, {
-      onSuccess() {
-        notify('Analysis deleted');
-        goBack();
-      },
-      onError: (error) => notify({ message: `Not deleted. ${messageOf(error)}`, tone: 'error' }),
-    });
+    try {
+      await deletion.mutateAsync();
+      notify('Analysis deleted');
+      goBack();
+    } catch (error) {
+      notify({ message: `Not deleted. ${messageOf(error)}`, tone: 'error' });
+    }
   }
 
   return (

@@ -22,15 +22,16 @@ export function FailedResult({ analysis }: { analysis: Analysis }) {
   const retake = useStartAnalysis({ replace: true });
   return (
     <Screen title="Analysis failed" footer={<Button label="Retake" icon="videocam" onPress={retake} />}>
-      <EmptyState icon="videocam-off-outline" title={causeOfFailure(errorCode)} message={errorMessage ?? undefined} />
-      {status === 'refunded' && creditSource && (
-        <Banner
-          icon="arrow-undo-circle-outline"
-          tone="green"
-          title="Credit returned"
-          message={`The ${CREDIT_NAMES[creditSource]} was refunded, so this try cost you nothing.`}
-        />
-      )}
+      <EmptyState icon="videocam-off-outline" title={causeOfFailure(errorCode)} message={errorMessage ?? undefined}>
+        {status === 'refunded' && creditSource && (
+          <Banner
+            icon="arrow-undo-circle-outline"
+            tone="green"
+            title="Credit returned"
+            message={`The ${CREDIT_NAMES[creditSource]} was refunded, so this try cost you nothing.`}
+          />
+        )}
+      </EmptyState>
       <DeleteButton analysis={analysis} />
     </Screen>
   );

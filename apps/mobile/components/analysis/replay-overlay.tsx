@@ -37,7 +37,9 @@ export function ReplayOverlay({ replay, hand, sec, stage, picture, layers }: Rep
     x: picture.left + u * picture.width,
     y: picture.top + v * picture.height,
   });
-  const weight = Math.min(stage.width, stage.height) < 200 ? 1.5 : 2.5;
+  const ballRadius = replay.ballRadius * picture.height;
+  // The ball's size tells how large the shooter is drawn.
+  const weight = Math.min(Math.max(ballRadius / 4.5, 1.25), 3);
 
   const frame = layers.skeleton ? sampleAt(replay.skeleton, sec) : undefined;
   const joints = new Map(
@@ -76,7 +78,7 @@ export function ReplayOverlay({ replay, hand, sec, stage, picture, layers }: Rep
               testID="ball"
               cx={ballSpot.x}
               cy={ballSpot.y}
-              r={replay.ballRadius * picture.height + weight}
+              r={ballRadius + weight}
               stroke={goldTop}
               strokeWidth={weight}
             />

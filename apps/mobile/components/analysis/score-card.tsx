@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
   },
   capitals: { textTransform: 'uppercase' },
   body: { gap: SPACE.sm, paddingHorizontal: SPACE.xl, paddingTop: SPACE.sm, paddingBottom: SPACE.md },
-  figures: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  name: { flex: 1 },
-  change: { alignItems: 'flex-end', flexShrink: 1 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.md },
+  name: { flexGrow: 1 },
+  change: { alignItems: 'flex-end' },
 });

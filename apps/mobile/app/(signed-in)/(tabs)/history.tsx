@@ -15,12 +15,15 @@ import { useUser } from '@/store/session';
 
 const HOUR_MS = 3_600_000;
 
+const Separator = () => <View style={styles.separator} />;
+
 export default function HistoryScreen() {
   const today = localDateAt(useNow(HOUR_MS), useUser().timezone);
   const [dates, setDates] = useState<RangeChoice>(0);
   const range = rangeOf(dates, today);
   const { shots, query } = useHistoryWithin(range);
-  const scroll = useScrollProps({ onRefresh: refreshAnalyses });
+  // A list cannot tell which row an offset inside a `gap` belongs to, and then draws every row above it.
+  const scroll = useScrollProps({ onRefresh: refreshAnalyses, gap: 0 });
   // While two shots are being chosen for Compare: the first of them, once it is chosen.
   const [choosing, setChoosing] = useState<{ first?: string } | null>(null);
   const scored = shots?.filter((shot) => shot.status === 'done');
@@ -79,11 +82,13 @@ export default function HistoryScreen() {
         renderItem={({ item }) => (
           <ShotCard analysis={item} selected={choosing ? choosing.first === item.id : undefined} onPress={press} />
         )}
+        ItemSeparatorComponent={Separator}
         windowSize={7}
         onEndReachedThreshold={3}
         onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()}
         ListHeaderComponent={header}
         ListEmptyComponent={!shots ? <QueryState query={query} /> : isEmpty ? <NoShots /> : noneInRange}
+        ListFooterComponentStyle={styles.footer}
         ListFooterComponent={
           query.hasNextPage ? <QueryState query={{ ...query, refetch: query.fetchNextPage }} compact /> : null
         }
@@ -93,6 +98,8 @@ export default function HistoryScreen() {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACE.md },
+  header: { gap: SPACE.md, paddingBottom: SPACE.md },
+  separator: { height: SPACE.md },
+  footer: { paddingTop: SPACE.md },
   choosing: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm },
 });
