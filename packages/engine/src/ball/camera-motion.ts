@@ -24,25 +24,25 @@ const KEY_LASTS = { frames: 12, travel: 8 };
 const AGREEMENT = 0.5;
 const LARGEST_STILL_SHIFT = 0.2;
 
-/** How far the background has moved since the first green thumbnail. `people` holds the area to ignore in each. */
-export function findCameraMotion(greens: Thumbnail[], people: Box[]): Point[] {
+/** How far the background has moved since the first thumbnail, by their green channel. `people` holds the area to ignore in each. */
+export function findCameraMotion(pictures: Thumbnail[], people: Box[]): Point[] {
   const shifts: Point[] = [{ x: 0, y: 0 }];
   let key = 0;
-  let corners = findCorners(greens[0]!, people[0]!);
-  for (let index = 1; index < greens.length; index++) {
+  let corners = findCorners(pictures[0]!, people[0]!);
+  for (let index = 1; index < pictures.length; index++) {
     const [base, last, earlier] = [shifts[key]!, shifts[index - 1]!, shifts[Math.max(0, index - 2)]!];
     const expected = { x: Math.round(2 * last.x - earlier.x - base.x), y: Math.round(2 * last.y - earlier.y - base.y) };
     const clear = corners.filter(
       ({ x, y }) => depthInside(people[index]!, { x: x + expected.x, y: y + expected.y }) < 0,
     );
-    const moved = matchCorners(greens[key]!, greens[index]!, clear, expected) ?? {
+    const moved = matchCorners(pictures[key]!, pictures[index]!, clear, expected) ?? {
       x: last.x - base.x,
       y: last.y - base.y,
     };
     shifts.push({ x: base.x + moved.x, y: base.y + moved.y });
     if (index - key >= KEY_LASTS.frames || Math.hypot(moved.x, moved.y) > KEY_LASTS.travel) {
       key = index;
-      corners = findCorners(greens[index]!, people[index]!);
+      corners = findCorners(pictures[index]!, people[index]!);
     }
   }
   return shifts.every(({ x, y }) => Math.hypot(x, y) < LARGEST_STILL_SHIFT)
@@ -50,14 +50,16 @@ export function findCameraMotion(greens: Thumbnail[], people: Box[]): Point[] {
     : shifts;
 }
 
+const greenAt = (width: number, x: number, y: number) => (3 * (y * width + x) + 1) | 0;
+
 function cornerAt({ width, pixels }: Thumbnail, x: number, y: number): Corner {
   let xx = 0;
   let xy = 0;
   let yy = 0;
   for (let row = y - HALF_PATCH; row <= y + HALF_PATCH; row++) {
-    for (let at = row * width + x - HALF_PATCH; at <= row * width + x + HALF_PATCH; at++) {
-      const across = (pixels[at + 1]! - pixels[at - 1]!) / 2;
-      const down = (pixels[at + width]! - pixels[at - width]!) / 2;
+    for (let at = greenAt(width, x - HALF_PATCH, row), end = at + 6 * HALF_PATCH; at <= end; at += 3) {
+      const across = (pixels[at + 3]! - pixels[at - 3]!) / 2;
+      const down = (pixels[at + 3 * width]! - pixels[at - 3 * width]!) / 2;
       xx += across * across;
       xy += across * down;
       yy += down * down;
@@ -105,8 +107,8 @@ function roughShift(key: Thumbnail, { width, height, pixels }: Thumbnail, corner
       if (Math.min(x + dx, y + dy, width - 1 - x - dx, height - 1 - y - dy) < 3) total += 16 * outsidePerPixel;
       else {
         for (let row = y - 3; row <= y + 3; row += 2) {
-          for (let at = row * width + x - 3; at <= row * width + x + 3; at += 2) {
-            total += Math.min(mostPerPixel, Math.abs(key.pixels[at]! - pixels[at + dy * width + dx]!));
+          for (let at = greenAt(width, x - 3, row), end = at + 18; at <= end; at += 6) {
+            total += Math.min(mostPerPixel, Math.abs(key.pixels[at]! - pixels[at + 3 * (dy * width + dx)]!));
           }
         }
       }
@@ -134,17 +136,17 @@ function exactShift(key: Thumbnail, picture: Thumbnail, corner: Corner, rough: P
     if (depthInside(picture, { x: corner.x + x, y: corner.y + y }) <= HALF_PATCH + 1) return null;
     const u = x - Math.floor(x);
     const v = y - Math.floor(y);
-    const offset = Math.floor(y) * width + Math.floor(x);
+    const offset = (3 * (Math.floor(y) * width + Math.floor(x))) | 0;
     let pullX = 0;
     let pullY = 0;
     for (let row = corner.y - HALF_PATCH; row <= corner.y + HALF_PATCH; row++) {
-      for (let at = row * width + corner.x - HALF_PATCH; at <= row * width + corner.x + HALF_PATCH; at++) {
+      for (let at = greenAt(width, corner.x - HALF_PATCH, row), end = at + 6 * HALF_PATCH; at <= end; at += 3) {
         const to = at + offset;
-        const upper = (1 - u) * pixels[to]! + u * pixels[to + 1]!;
-        const lower = (1 - u) * pixels[to + width]! + u * pixels[to + width + 1]!;
+        const upper = (1 - u) * pixels[to]! + u * pixels[to + 3]!;
+        const lower = (1 - u) * pixels[to + 3 * width]! + u * pixels[to + 3 * width + 3]!;
         const error = key.pixels[at]! - (1 - v) * upper - v * lower;
-        pullX += (error * (key.pixels[at + 1]! - key.pixels[at - 1]!)) / 2;
-        pullY += (error * (key.pixels[at + width]! - key.pixels[at - width]!)) / 2;
+        pullX += (error * (key.pixels[at + 3]! - key.pixels[at - 3]!)) / 2;
+        pullY += (error * (key.pixels[at + 3 * width]! - key.pixels[at - 3 * width]!)) / 2;
       }
     }
     const dx = (yy * pullX - xy * pullY) / (xx * yy - xy * xy);

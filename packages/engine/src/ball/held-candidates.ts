@@ -1,5 +1,5 @@
 import { ramp } from '../body/geometry.ts';
-import type { Point } from '../observation.ts';
+
 import { colourMatch, type BallColours } from './ball-colours.ts';
 import { novelty } from './novelty.ts';
 import { findEdges, roundnessIn } from './roundness.ts';
@@ -31,11 +31,12 @@ const HEAD_RADIUS = 0.06 * STATURE;
 const FAINTEST = 0.22;
 const UNKNOWN_COLOUR_SCORE = 0.3;
 
-const squaredGap = (point: Point, x: number, y: number) => (point.x - x) ** 2 + (point.y - y) ** 2;
+const lengthOf = (x: number, y: number) => Math.sqrt(x * x + y * y);
 
 /** The places near the hands that look most like the ball: round, of its colours, gone later, and not the head. */
 export function heldCandidates(still: Still, { radius, colours, without }: BallLook): HeldBlob[] {
   const { picture, wrists, head } = still;
+  const [left, right] = [wrists[0]!, wrists[1]!];
   const centres = overlap(picture, boxAround(wrists, SEARCH_REACH));
   const reach = boxAround(wrists, SEARCH_REACH + Math.ceil(radius));
   const area = overlap(picture, reach);
@@ -55,13 +56,13 @@ export function heldCandidates(still: Still, { radius, colours, without }: BallL
   const scores = emptyMap(centres);
   for (let y = centres.y, out = 0; y < centres.y + centres.height; y++) {
     for (let x = centres.x, at = indexIn(area, x, y); x < centres.x + centres.width; x++, at++, out++) {
-      const fromHand = Math.sqrt(Math.min(squaredGap(wrists[0]!, x, y), squaredGap(wrists[1]!, x, y)));
+      const fromHand = Math.min(lengthOf(left.x - x, left.y - y), lengthOf(right.x - x, right.y - y));
       if (fromHand >= SEARCH_REACH) continue;
       const look =
         roundnessAt(x, y) + (filled && distinct ? (filled.values[at]! + distinct[at]!) / 2 : UNKNOWN_COLOUR_SCORE);
       if (look < FAINTEST) continue;
       const inReach = Math.sqrt(ramp(fromHand, SEARCH_REACH, 0.85 * FINGERTIP_REACH));
-      const offHead = 0.5 + 0.5 * ramp(Math.sqrt(squaredGap(head, x, y)), 0.5 * HEAD_RADIUS, 1.3 * HEAD_RADIUS);
+      const offHead = 0.5 + 0.5 * ramp(lengthOf(head.x - x, head.y - y), 0.5 * HEAD_RADIUS, 1.3 * HEAD_RADIUS);
       scores.values[out] = look * (0.6 + 0.4 * gone[at]!) * inReach * offHead;
     }
   }

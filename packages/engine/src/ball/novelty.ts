@@ -14,17 +14,21 @@ const WEIGHTS = Float32Array.from({ length: UNCOMPARED + 1 }, (_, gap) =>
 export function novelty(picture: Thumbnail, others: Thumbnail[], box: Box): ScoreMap {
   const map = emptyMap(box);
   const gaps = new Uint16Array(map.values.length).fill(UNCOMPARED);
-  for (const other of others) {
-    const shared = overlap(box, other);
-    for (let y = shared.y; y < shared.y + shared.height; y++) {
-      let here = 3 * indexIn(picture, shared.x, y);
-      let there = 3 * indexIn(other, shared.x, y);
-      for (let at = indexIn(box, shared.x, y), end = at + shared.width; at < end; at++, here += 3, there += 3) {
-        const gap = colourGap(picture.pixels, here, other.pixels, there);
-        if (gap < gaps[at]!) gaps[at] = gap;
-      }
+  for (const other of others) lowerGaps(gaps, box, picture, other);
+  const { values } = map;
+  for (let at = 0; at < gaps.length; at++) values[at] = WEIGHTS[gaps[at]!]!;
+  return map;
+}
+
+function lowerGaps(gaps: Uint16Array, box: Box, picture: Thumbnail, other: Thumbnail): void {
+  const { x, y: top, width, height } = overlap(box, other);
+  const { pixels } = picture;
+  const otherPixels = other.pixels;
+  for (let y = top; y < top + height; y++) {
+    let here = 3 * indexIn(picture, x, y);
+    let there = 3 * indexIn(other, x, y);
+    for (let at = indexIn(box, x, y), end = at + width; at < end; at++, here += 3, there += 3) {
+      gaps[at] = Math.min(gaps[at]!, colourGap(pixels, here, otherPixels, there));
     }
   }
-  for (let at = 0; at < gaps.length; at++) map.values[at] = WEIGHTS[gaps[at]!]!;
-  return map;
 }

@@ -47,7 +47,7 @@ export function findEdges(picture: Thumbnail, box: Box): Edges {
       sines[out] = 2 * xy * scale;
     }
   }
-  return { ...box, cosines, sines };
+  return { x: box.x, y: box.y, width: box.width, height: box.height, cosines, sines };
 }
 
 /**

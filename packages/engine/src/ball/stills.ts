@@ -33,14 +33,16 @@ export interface Blob extends Spot {
 }
 
 const NO_SHIFT = { x: 0, y: 0 };
+const UNNOTICED_SHIFT = 0.1;
 /** Hair, clothes and a held ball reach this far past the landmarks. */
 const BODY_MARGIN = 0.2 * STATURE;
 
 export function makeStills(frames: readonly Frame[], poses: readonly ShooterPose[]): Still[] {
   const step = statureOf(poses) / STATURE;
   const bodies = frames.map(({ sec }) => landmarksAt(poses, sec));
+  const thumbnails = frames.map((frame) => shrink(frame, step, NO_SHIFT));
   const shifts = findCameraMotion(
-    frames.map((frame) => shrink(frame, step, NO_SHIFT, 'green')),
+    thumbnails,
     bodies.map((body) =>
       boxAround(
         body.map(({ x, y }) => ({ x: x / step, y: y / step })),
@@ -53,8 +55,8 @@ export function makeStills(frames: readonly Frame[], poses: readonly ShooterPose
     const body = bodies[index]!.map((landmark) => ({ ...landmark, ...fromFrame({ step, shift }, landmark) }));
     return {
       sec: frame.sec,
-      picture: shrink(frame, step, shift, 'rgb'),
-      wrists: WRISTS.map((wrist) => body[wrist]!),
+      picture: Math.hypot(shift.x, shift.y) < UNNOTICED_SHIFT * step ? thumbnails[index]! : shrink(frame, step, shift),
+      wrists: WRISTS.map((wrist) => ({ x: body[wrist]!.x, y: body[wrist]!.y })),
       shoulders: between(body, SHOULDERS),
       shoulderWidth: distance(body[SHOULDERS[0]]!, body[SHOULDERS[1]]!),
       head: between(body, EARS),

@@ -3,36 +3,41 @@ import type { Box, Frame } from '../video/frame.ts';
 
 /** A small picture whose first pixel is centred on (x, y) of the still scene. */
 export interface Thumbnail extends Box {
-  /** Row by row: red, green and blue, or green alone. */
+  /** Row by row: red, green and blue. */
   pixels: Uint8Array;
 }
 
+/** Rounds to a small integer, and never to -0, which would slow every loop that indexes with it. */
+const whole = (value: number) => Math.round(value) | 0;
+
 /** For each thumbnail pixel along one axis, the byte offsets of the two frame pixels that it is made from. */
 function taps(size: number, step: number, shift: number, stride: number) {
-  const first = Math.ceil(-shift / step);
-  const count = Math.max(0, Math.floor((size - shift) / step) - first);
+  const first = whole(Math.ceil(-shift / step));
+  const count = whole(Math.max(0, Math.floor((size - shift) / step) - first));
   const at = (share: number) =>
-    Int32Array.from({ length: count }, (_, index) => stride * Math.floor((first + index + share) * step + shift));
+    new Int32Array(count).map((_, index) => stride * Math.floor((first + index + share) * step + shift));
   return { first, count, near: at(0.25), far: at(0.75) };
 }
 
 /** Shrinks a frame `step` times, undoing the camera's shift. Four taps a pixel are smooth enough, and quick. */
-export function shrink({ width, height, rgb }: Frame, step: number, shift: Point, colours: 'rgb' | 'green'): Thumbnail {
-  const { first: x, count: columns, near: left, far: right } = taps(width, step, shift.x, 3);
+export function shrink({ width, height, rgb }: Frame, step: number, shift: Point): Thumbnail {
+  // A tap reads four bytes at once, which the last column has no room for.
+  const { first: x, count: columns, near: left, far: right } = taps(width - 1, step, shift.x, 3);
   const { first: y, count: rows, near: upper, far: lower } = taps(height, step, shift.y, 3 * width);
-  const isGreen = colours === 'green';
-  const pixels = new Uint8Array(columns * rows * (isGreen ? 1 : 3));
+  const words = new DataView(rgb.buffer, rgb.byteOffset, rgb.length);
+  const pixels = new Uint8Array(3 * columns * rows);
   for (let row = 0, out = 0; row < rows; row++) {
     const top = upper[row]!;
     const bottom = lower[row]!;
-    for (let column = 0; column < columns; column++) {
-      const a = top + left[column]!;
-      const b = top + right[column]!;
-      const c = bottom + left[column]!;
-      const d = bottom + right[column]!;
-      if (!isGreen) pixels[out++] = (rgb[a]! + rgb[b]! + rgb[c]! + rgb[d]!) >> 2;
-      pixels[out++] = (rgb[a + 1]! + rgb[b + 1]! + rgb[c + 1]! + rgb[d + 1]!) >> 2;
-      if (!isGreen) pixels[out++] = (rgb[a + 2]! + rgb[b + 2]! + rgb[c + 2]! + rgb[d + 2]!) >> 2;
+    for (let column = 0; column < columns; column++, out += 3) {
+      const a = words.getInt32(top + left[column]!, true);
+      const b = words.getInt32(top + right[column]!, true);
+      const c = words.getInt32(bottom + left[column]!, true);
+      const d = words.getInt32(bottom + right[column]!, true);
+      const redAndBlue = (a & 0xff00ff) + (b & 0xff00ff) + (c & 0xff00ff) + (d & 0xff00ff);
+      pixels[out] = redAndBlue >> 2;
+      pixels[out + 1] = ((a & 0xff00) + (b & 0xff00) + (c & 0xff00) + (d & 0xff00)) >> 10;
+      pixels[out + 2] = redAndBlue >> 18;
     }
   }
   return { x, y, width: columns, height: rows, pixels };
@@ -41,19 +46,15 @@ export function shrink({ width, height, rgb }: Frame, step: number, shift: Point
 /** The whole pixels within `reach` of any of the points, as one box. */
 export function boxAround(points: readonly Point[], reach: number): Box {
   const [xs, ys] = [points.map(({ x }) => x), points.map(({ y }) => y)];
-  const [x, y] = [Math.round(Math.min(...xs) - reach), Math.round(Math.min(...ys) - reach)];
-  return {
-    x,
-    y,
-    width: Math.round(Math.max(...xs) + reach) - x + 1,
-    height: Math.round(Math.max(...ys) + reach) - y + 1,
-  };
+  const [x, y] = [whole(Math.min(...xs) - reach), whole(Math.min(...ys) - reach)];
+  return { x, y, width: whole(Math.max(...xs) + reach) - x + 1, height: whole(Math.max(...ys) + reach) - y + 1 };
 }
 
 export function overlap(a: Box, b: Box): Box {
   const [x, y] = [Math.max(a.x, b.x), Math.max(a.y, b.y)];
   const width = Math.max(0, Math.min(a.x + a.width, b.x + b.width) - x);
-  return { x, y, width, height: Math.max(0, Math.min(a.y + a.height, b.y + b.height) - y) };
+  const height = Math.max(0, Math.min(a.y + a.height, b.y + b.height) - y);
+  return { x: whole(x), y: whole(y), width: whole(width), height: whole(height) };
 }
 
 /** How far a point is inside a box; negative outside it. */
@@ -63,7 +64,7 @@ export function depthInside({ x, y, width, height }: Box, point: Point): number 
 
 /** The place of a whole pixel in anything stored row by row over a box. */
 export function indexIn(box: Box, x: number, y: number): number {
-  return (y - box.y) * box.width + x - box.x;
+  return ((y - box.y) * box.width + x - box.x) | 0;
 }
 
 export function colourGap(a: Uint8Array, atA: number, b: Uint8Array, atB: number): number {
