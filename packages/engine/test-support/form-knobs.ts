@@ -89,7 +89,7 @@ export const KNOBS: Record<Criterion, Knob[]> = {
   ],
   set_point: [pushed(both('eye'), 'y', [-0.2, 0.45]), pushed(both('eye'), 'x', [-0.25, 0.3])],
   elbow_position: [
-    pushed(right('wrist', 'index', 'pinky'), 'x', [-0.2, 0.3], {}, (t) => ramp(t, 0.05, 0)),
+    pushed(right('elbow'), 'x', [-0.45, 0.3], {}, (t) => ramp(t, 0.05, 0)),
     pushed(right('elbow'), 'x', [-0.2, 0], FRONT),
   ],
   guide_hand: [pushed(GUIDE_HAND, 'y', [0, 0.145], FRONT), pushed(GUIDE_HAND, 'y', [-0.3, 0], FRONT)],

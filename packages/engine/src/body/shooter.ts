@@ -62,7 +62,7 @@ function blend(a: Joint, b: Joint, share: Signal): Joint {
 export function describeShooter(observation: ShotObservation, statedHand?: Hand): Shooter {
   const skeleton = buildSkeleton(observation);
   const direction = findDirection(skeleton, observation.ball.launch);
-  const hand = findShootingHand(skeleton, direction, statedHand);
+  const hand = findShootingHand(skeleton, observation.ball, direction, statedHand);
   const isShootingSideNear = hand === nearSide(direction);
   const yaw = findYaw(skeleton, isShootingSideNear, observation.ball.launch);
 

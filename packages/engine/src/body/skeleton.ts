@@ -64,7 +64,10 @@ export function buildSkeleton(observation: ShotObservation): Skeleton {
       curve(({ world }) => (world[index]?.[axis] ?? 0) / metres, DEPTH_SMOOTHING_SEC);
     const [x, y, z] = [depthCurve('x'), depthCurve('y'), depthCurve('z')];
     const inside = share((frame) => ramp(insideBy(landmarkAt(frame, index), picture) / stature, -0.02, 0.005));
-    const still = frames.map((frame) => minus(landmarkAt(frame, index), frame.cameraShift));
+    const still = frames.map((frame) => {
+      const landmark = landmarkAt(frame, index);
+      return { ...landmark, ...minus(landmark, frame.cameraShift) };
+    });
     return {
       pixel: smoothPath(times, still, width, STRAY_STATURES * stature),
       world: (t) => ({ x: x(t), y: y(t), z: z(t) }),

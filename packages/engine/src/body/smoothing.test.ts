@@ -18,7 +18,7 @@ describe('smoothing', () => {
   });
 
   it('ignores a point that jumps away for one frame', () => {
-    const points = FRAMES.map((t, index) => ({ x: 100 * t, y: index === 30 ? 80 : 0 }));
+    const points = FRAMES.map((t, index) => ({ x: 100 * t, y: index === 30 ? 80 : 0, visibility: 1 }));
     expect(Math.abs(smoothPath(FRAMES, points, 0.04, 10)(0).y)).toBeLessThan(2);
   });
 

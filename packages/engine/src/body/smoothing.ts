@@ -1,4 +1,4 @@
-import type { Point } from '../observation.ts';
+import type { Landmark, Point } from '../observation.ts';
 import { clamp, distance, mix } from './geometry.ts';
 import type { Signal } from './signal.ts';
 
@@ -59,20 +59,22 @@ export function smoothSignal(times: number[], values: number[], widthSec: number
   };
 }
 
-/** How much each sample counts: those that stray from the curve by well over `stray` hardly do. */
-function trustIn(times: number[], points: Point[], widthSec: number, stray: number, earlier: number[] = []): number[] {
+const belief = ({ visibility }: Landmark) => 0.01 + visibility ** 2;
+
+/** How much each sample counts: those that are hidden, or stray from the curve by well over `stray`, hardly do. */
+function trustIn(times: number[], points: Landmark[], widthSec: number, stray: number, earlier: number[]): number[] {
   const [xs, ys] = [points.map(({ x }) => x), points.map(({ y }) => y)];
   return points.map((point, index) => {
     const t = times[index] ?? 0;
     const fit = { x: fitAt(t, times, xs, earlier, widthSec), y: fitAt(t, times, ys, earlier, widthSec) };
-    return 1 / (1 + (distance(point, fit) / stray) ** 4);
+    return belief(point) / (1 + (distance(point, fit) / stray) ** 4);
   });
 }
 
 /** As `smoothSignal`, for a moving point that the model now and then puts in the wrong place. */
-export function smoothPath(times: number[], points: Point[], widthSec: number, stray: number): (t: number) => Point {
+export function smoothPath(times: number[], points: Landmark[], widthSec: number, stray: number): (t: number) => Point {
   const fit = () => {
-    const trust = trustIn(times, points, widthSec, stray, trustIn(times, points, widthSec, stray));
+    const trust = trustIn(times, points, widthSec, stray, trustIn(times, points, widthSec, stray, points.map(belief)));
     const along = (axis: keyof Point) =>
       smoothSignal(
         times,

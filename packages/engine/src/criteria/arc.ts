@@ -2,7 +2,7 @@ import { elevation, ramp } from '../body/geometry.ts';
 import { meanOver, type Span } from '../body/signal.ts';
 import { degrees } from '../coaching/amounts.ts';
 import type { Shot } from '../phases/shot.ts';
-import { ESTIMATE, fromSide, fromTrueSide, shootingArmSight } from '../scoring/sight.ts';
+import { ESTIMATE, fromTrueSide, shootingArmSight } from '../scoring/sight.ts';
 import type { Fault, Reading, Rule } from './rule.ts';
 
 const FINISH: Span = [0, 0.1];
@@ -21,7 +21,7 @@ function readLaunch(shot: Shot): Reading | null {
   return {
     value: elevation({ x: 0, y: 0 }, velocity),
     at: 0,
-    sight: Math.min(fromSide(shot), Math.max(ESTIMATE, Math.min(fit, fromTrueSide(shot)))),
+    sight: Math.min(fromTrueSide(shot), ramp(shot.flightDepth, 1.05, 0.5), Math.max(ESTIMATE, fit)),
     leeway: CLOSE_SHOT_LEEWAY_DEG * ramp(range, CLOSE_SHOT_RANGE + 0.4, CLOSE_SHOT_RANGE),
   };
 }
@@ -32,7 +32,7 @@ function readArm(shot: Shot): Reading | null {
   return {
     value: meanOver((t) => elevation(shoulder.at(t), wrist.at(t)), FINISH) - ARM_ABOVE_LAUNCH,
     at: 0,
-    sight: Math.min(ESTIMATE, fromSide(shot), shootingArmSight(shot, FINISH)),
+    sight: Math.min(ESTIMATE, fromTrueSide(shot), shootingArmSight(shot, FINISH)),
   };
 }
 
@@ -70,7 +70,7 @@ const STEEP: Fault = {
 export const arc: Rule = {
   weight: 1.3,
   benefit: 'A ball that drops from above has more room to go in.',
-  filming: 'Film from the side, with room above and in front of you for the ball’s flight.',
+  filming: 'Film straight from the side, so that the ball flies across the picture, with room above you.',
   upkeep: {
     name: 'Swish count',
     setUp: 'Shoot from a spot you like and count only the shots that touch nothing but net.',

@@ -39,7 +39,10 @@ export const balance: Rule = {
         at: 0,
         sight: Math.min(fromSide(shot), sightOf([shot.middle.hip, shot.middle.shoulder], RELEASE)),
       }),
-      saw: (value) => `you leaned ${degrees(value)} ${value < 0 ? 'back' : 'forward'} as the ball left`,
+      saw: (value) =>
+        value === 0
+          ? 'you were exactly upright as the ball left'
+          : `you leaned ${degrees(value)} ${value < 0 ? 'back' : 'forward'} as the ball left`,
       aim: 'a lean of no more than 7°',
       youthAim: 'a lean of no more than 7° back or 11° forward',
       praise: 'you stayed tall',

@@ -32,24 +32,25 @@ export const elbowPosition: Rule = {
   upkeep: WAITERS_TRAY,
   measures: [
     {
-      label: 'Forearm tilt at the set point',
+      label: 'Tilt from elbow to ball at the set point',
       unit: 'degrees',
       read(shot) {
-        const { elbow, wrist } = shot.shooting;
-        // The forearm swings up and then out, so its turning point is steadier than its tilt at any one moment.
+        const { elbow } = shot.shooting;
+        // The ball swings up and then out, so its turning point is steadier than its place at any one moment.
         const { t, value } = lowest(
-          (at) => lean(elbow.at(at), wrist.at(at)),
-          [shot.phases.set - 0.15, shot.phases.set + 0.02],
+          (at) => lean(elbow.at(at), shot.ball(at)),
+          [shot.phases.set - 0.1, shot.phases.set + 0.02],
         );
         return { value, at: t, sight: Math.min(fromTrueSide(shot), shootingArmSight(shot, intoTheSet(shot))) };
       },
-      saw: (value) => `your forearm tilted ${degrees(value)} ${value < 0 ? 'back' : 'forward'} as you began to push`,
-      aim: 'an upright forearm, between 30° back and 20° forward',
-      youthAim: 'an upright forearm, between 30° back and 35° forward',
+      saw: (value) =>
+        `the line from your elbow to the ball tilted ${degrees(value)} ${value < 0 ? 'back' : 'forward'} `,
+      aim: 'a nearly upright line, between 35° back and 20° forward',
+      youthAim: 'a nearly upright line, between 35° back and 35° forward',
       praise: 'your elbow was under the ball',
       low: {
-        good: -30,
-        fault: -50,
+        good: -35,
+        fault: -55,
         name: 'ball_slung_back',
         verdict: (too) => `the ball was ${too} far behind your elbow`,
         cure: 'Keep your wrist above your elbow, so that you lift the ball instead of throwing it.',

@@ -1,6 +1,6 @@
 import { elbowAngle } from '../body/angles.ts';
 import { elevation } from '../body/geometry.ts';
-import { firstMoment, highest, meanOver, moments, quantile, type Span } from '../body/signal.ts';
+import { firstMoment, meanOver, medianOver, moments, quantile, type Span } from '../body/signal.ts';
 import { degrees, seconds } from '../coaching/amounts.ts';
 import type { Shot } from '../phases/shot.ts';
 import { byTheClock, fromSide, shootingArmSight, sightOf } from '../scoring/sight.ts';
@@ -16,8 +16,8 @@ function readHold(shot: Shot): Reading | null {
   const { carrying, middle, skeleton } = shot;
   const end = Math.min(skeleton.span[1], LONGEST_HOLD_SEC);
   const raised = (t: number) => carrying.wrist.at(t).y - middle.shoulder.at(t).y;
-  const top = highest(raised, REACH);
-  const drops = firstMoment(top.t, Math.max(top.t, end), (t) => raised(t) < top.value - SINKING);
+  const sunk = medianOver(raised, FINISH) - SINKING;
+  const drops = firstMoment(0.1, Math.max(0.1, end), (t) => Math.max(raised(t), raised(t + 0.1)) < sunk);
   if (drops === undefined && end < 0.5) return null;
   const held = drops ?? end;
   return { value: held, at: held, sight: Math.min(byTheClock(shot), sightOf([carrying.wrist], [0, held])) };

@@ -32,7 +32,10 @@ export const wristSnap: Rule = {
           sight: Math.min(ESTIMATE, fromSide(shot), shootingArmSight(shot, FINISH), sightOf([index], FINISH)),
         };
       },
-      saw: (value) => `your hand finished bent ${degrees(value)} ${value < 0 ? 'back' : 'forward'}`,
+      saw: (value) =>
+        Math.abs(value) < 2
+          ? 'your hand finished in line with your arm'
+          : `your hand finished bent ${degrees(value)} ${value < 0 ? 'back' : 'forward'}`,
       aim: 'a hand that tips forward, fingers to the floor',
       praise: 'your wrist snapped through',
       low: {

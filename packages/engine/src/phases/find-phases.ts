@@ -31,19 +31,10 @@ const TOP_SEC = 0.13;
 /** Statures a second. Hips that rise slower than this as the clip starts have hardly left the bottom. */
 const SLOW_RISE = 0.12;
 const SET_ELBOW = 90;
-/** This near its lowest or highest point, a part counts as there: the extreme itself wanders along a flat stretch. */
-const NEAR_BOTTOM = 0.005;
+/** Statures a second. */
+const AT_REST = 0.1;
+/** Hips this near their highest point count as there: the highest itself wanders along a flat stretch. */
 const NEAR_TOP = 0.01;
-
-/** Walks back from `from` to the bottom of the last dip, without going over into an earlier dribble or step. */
-function lastDip(height: Signal, from: number, earliest: number): { t: number; value: number } {
-  let bottom = Infinity;
-  const edge = firstMoment(from, earliest, (t) => {
-    bottom = Math.min(bottom, height(t));
-    return height(t) > bottom + 0.03;
-  });
-  return lowest(height, [edge ?? earliest, from]);
-}
 
 /** Where the last push of the legs begins. An earlier, deeper crouch, such as for a dribble, is no part of the shot. */
 function findLoad(hips: Signal, ankles: Signal, earliest: number): Pick<ShotPhases, 'load' | 'loadSeen'> {
@@ -64,13 +55,14 @@ function findSet({ shooting, yaw }: Shooter, earliest: number): number {
   return mix(opens, Math.max(earliest, -USUAL_PUSH_SEC), ramp(Math.abs(yaw), 35, 60));
 }
 
-function findPocket({ carrying, middle }: Shooter, set: number, earliest: number, start: number): number | null {
+/** Where the ball's last rise begins. Dribbles come before that, and a stop above the shoulders comes after. */
+function findPocket({ carrying, middle }: Shooter, set: number, earliest: number): number | null {
   const height: Signal = (t) => carrying.wrist.at(t).y;
-  const lift = firstMoment(set, earliest, (t) => height(t) < middle.shoulder.at(t).y - 0.03) ?? earliest;
-  const dip = lift > earliest ? lastDip(height, lift, earliest) : lowest(height, [earliest, set]);
-  const startsMidRise = dip.t < start + 0.02 && rateOf(height)(start + 0.03) > 0.3;
-  if (startsMidRise) return null;
-  return firstMoment(set, dip.t, (t) => height(t) <= dip.value + NEAR_BOTTOM) ?? dip.t;
+  const rising = rateOf(height, 0.05);
+  const lift = firstMoment(set, earliest, (t) => height(t) < middle.shoulder.at(t).y - 0.03);
+  const from = lift ?? lowest(height, [Math.max(earliest, set - 0.5), set]).t;
+  const begins = firstMoment(from, Math.min(from, earliest + 0.02), (t) => rising(t) < AT_REST);
+  return begins ?? (rising(earliest + 0.05) < 3 * AT_REST ? earliest : null);
 }
 
 export function findPhases(shooter: Shooter): ShotPhases {
@@ -94,7 +86,7 @@ export function findPhases(shooter: Shooter): ShotPhases {
   const touches = firstMoment(top.t, down.t, (t) => ankles(t) <= mix(down.value, ankles(top.t), 0.2));
 
   return {
-    pocket: findPocket(shooter, set, earliest, start),
+    pocket: findPocket(shooter, set, earliest),
     load,
     loadSeen,
     set,
