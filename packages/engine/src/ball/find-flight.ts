@@ -102,7 +102,10 @@ function extend(run: Blob[], stills: Still[]): Blob[] {
       .sort((a, b) => offPath(a) - a.score - (offPath(b) - b.score));
     if (nearest) run.push(nearest);
     missed = nearest ? 0 : missed + 1;
-    if (missed > Math.min(run.length - 1, MOST_MISSED_FRAMES)) break;
+    // A ball lost at the picture's edge has gone out of it.
+    const patience =
+      depthInside(last.still.picture, last) < USUAL_RADIUS ? 1 : Math.min(run.length - 1, MOST_MISSED_FRAMES);
+    if (missed > patience) break;
   }
   return run;
 }

@@ -7,17 +7,15 @@ import { centreOnOutline } from './fit-outline.ts';
 import { CONVINCING_SHARE, SURELY_A_BALL } from './held-candidates.ts';
 import { learnLook } from './learn-look.ts';
 import { atBestIn, liftUpTo } from './lift.ts';
-
 import type { NoShotReason, Shot } from './shot.ts';
 import type { Blob, Still } from './stills.ts';
 import { findTimeScale } from './time-scale.ts';
 import { isTossOrPass } from './toss-or-pass.ts';
 import { trackHeld } from './track-held.ts';
 
-/** A flight this long is a ball even where it could not be made out in the hands. */
+/** The longer the flight, the less clearly the ball must show in the hands; with this much evidence, not at all. */
 const UNMISTAKABLE_FLIGHT = 7;
 const FOLLOW_THROUGH_FRAMES = 8;
-
 const SIGHTINGS_TRACED_BACK = 8;
 
 /** The shot that a run of moving blobs is the flight of, if it began as a ball in the shooter's hands. */
@@ -32,12 +30,14 @@ export function shotInSight(stills: Still[], run: Blob[]): Shot | NoShotReason {
   const top = stills.findLastIndex(({ sec }) => sec <= releaseSec);
   const look = learnLook(stills, top, free);
   const held = trackHeld(stills.slice(0, top + 1), look);
-  if (evidenceFor(free) < UNMISTAKABLE_FLIGHT) {
+  const doubt = 1 - (evidenceFor(free) / UNMISTAKABLE_FLIGHT) ** 2;
+  if (doubt > 0) {
     const best = atBestIn(liftUpTo(stills, top), held, ({ score }) => score);
-    if (best < SURELY_A_BALL) return 'no_ball';
+    if (best < doubt * SURELY_A_BALL) return 'no_ball';
     const stillHeld = trackHeld(stills.slice(top + 1, top + 1 + FOLLOW_THROUGH_FRAMES), look).filter(
       (blob) =>
-        blob.score >= CONVINCING_SHARE * best && distance(blob, path.at(blob.still.sec - startSec)) > 2 * look.radius,
+        blob.score >= CONVINCING_SHARE * Math.max(best, SURELY_A_BALL) &&
+        distance(blob, path.at(blob.still.sec - startSec)) > 2 * look.radius,
     );
     if (stillHeld.length >= FOLLOW_THROUGH_FRAMES / 2) return 'never_left_hands';
   }

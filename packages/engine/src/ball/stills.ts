@@ -3,6 +3,7 @@ import type { Point, PoseFrame } from '../observation.ts';
 import { between, EARS, SHOULDERS, statureOf, WRISTS } from '../people/body.ts';
 import type { Frame } from '../video/frame.ts';
 import { findCameraMotion } from './camera-motion.ts';
+import { evenExposure } from './exposure.ts';
 import { boxAround, shrink, type Thumbnail } from './thumbnail.ts';
 import { STATURE } from './units.ts';
 
@@ -50,7 +51,7 @@ export function makeStills(frames: readonly Frame[], poses: readonly ShooterPose
       ),
     ),
   );
-  return frames.map((frame, index) => {
+  const stills = frames.map((frame, index): Still => {
     const shift = { x: shifts[index]!.x * step, y: shifts[index]!.y * step };
     const body = bodies[index]!.map((landmark) => ({ ...landmark, ...fromFrame({ step, shift }, landmark) }));
     return {
@@ -65,6 +66,14 @@ export function makeStills(frames: readonly Frame[], poses: readonly ShooterPose
       shift,
     };
   });
+  evenExposure(
+    stills.map(({ picture }) => picture),
+    boxAround(
+      stills.flatMap(({ wrists }) => wrists),
+      BODY_MARGIN,
+    ),
+  );
+  return stills;
 }
 
 function landmarksAt(poses: readonly ShooterPose[], sec: number): ShooterPose['landmarks'] {

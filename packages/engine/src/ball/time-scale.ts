@@ -9,7 +9,7 @@ import { GRAVITY_DOUBT, metreSize, USUAL_GRAVITY, USUAL_LAUNCH_SPEED } from './u
 const SCALES = [
   { scale: 1, prior: 0.92 },
   ...[1 / 2, 1 / 4, 1 / 8].map((scale) => ({ scale, prior: 0.02 })),
-  ...Array.from({ length: 20 }, (_, step) => ({ scale: 0.6 * 0.9 ** step, prior: 0.001 })),
+  ...Array.from({ length: 17 }, (_, step) => ({ scale: 0.45 * 0.9 ** step, prior: 0.001 })),
 ];
 /** The spread of the logarithm of launch speeds, from a shot under the basket to a three. */
 const SPEED_SPREAD = 0.3;

@@ -5,7 +5,7 @@ import { handHeight, type Still } from './stills.ts';
 import { STATURE } from './units.ts';
 
 /** No shot this flat reaches a rim, and none this steep travels to one. */
-const LAUNCH_DEG = { flattest: 20, steepest: 83 };
+const LAUNCH_DEG = { flattest: 20, steepest: 81 };
 /** Shoulders look narrower than this only from the side. */
 const SIDE_ON_SHOULDERS = 0.07 * STATURE;
 const HAND_OVERHEAD = 0.18 * STATURE;
@@ -14,7 +14,8 @@ const HAND_OVERHEAD = 0.18 * STATURE;
 export function isTossOrPass(launch: Path, followThrough: Still[]): boolean {
   const { x, y } = launch.velocityAt(0);
   const angle = toDegrees(Math.atan2(-y, Math.abs(x)));
-  if (angle <= LAUNCH_DEG.steepest) return angle < LAUNCH_DEG.flattest;
+  const doubt = 2 * launch.angleErrorDeg;
+  if (angle - doubt <= LAUNCH_DEG.steepest) return angle + doubt < LAUNCH_DEG.flattest;
   const isSideOn = median(followThrough.map(({ shoulderWidth }) => shoulderWidth)) < SIDE_ON_SHOULDERS;
   return isSideOn || Math.max(...followThrough.map(handHeight)) < HAND_OVERHEAD;
 }
