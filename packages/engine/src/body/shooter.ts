@@ -55,7 +55,10 @@ function blend(a: Joint, b: Joint, share: Signal): Joint {
     across: (t) => between(a.across(t), b.across(t), share(t)),
     world: (t) => ({ ...between(a.world(t), b.world(t), share(t)), z: mix(a.world(t).z, b.world(t).z, share(t)) }),
     visibility: (t) => Math.max(a.visibility(t), b.visibility(t)),
-    inPicture: (t) => mix(a.inPicture(t), b.inPicture(t), share(t)),
+    inPicture(t) {
+      const [byA, byB] = [(1 - share(t)) * a.visibility(t) ** 3, share(t) * b.visibility(t) ** 3];
+      return mix(a.inPicture(t), b.inPicture(t), byB / (byA + byB + 1e-9));
+    },
   };
 }
 
@@ -70,7 +73,7 @@ export function describeShooter(observation: ShotObservation, statedHand?: Hand)
   const undone = Math.min(Math.abs(yaw), LARGEST_UNDONE_YAW) * ramp(Math.abs(yaw), 15, 40);
   const forward = direction / Math.cos(toRadians(undone));
   const outward = (hand === 'left') === yaw > 0 ? 1 : -1;
-  const roll = findRoll(skeleton);
+  const roll = findRoll(skeleton, direction);
   const [sin, cos] = [Math.sin(toRadians(roll)), Math.cos(toRadians(roll))];
   const scaled = ({ x, y }: Point, xScale: number) => ({
     x: ((x * cos + y * sin) * xScale) / skeleton.stature,

@@ -1,5 +1,5 @@
 import type { Hand } from '@shot-analysis/core';
-import type { Picture, Point, Point3, PoseFrame, ShotObservation } from '../observation.ts';
+import type { Landmark, Picture, Point, Point3, PoseFrame, ShotObservation } from '../observation.ts';
 import { type Clock, clockOf } from './clock.ts';
 import { clamp, minus, ramp } from './geometry.ts';
 import { ARM, landmarkAt, mapParts, NOSE, type Part, PARTS } from './parts.ts';
@@ -40,8 +40,10 @@ export interface Skeleton extends Record<Hand, Record<Part, Track>> {
   cameraShift(t: number): Point;
 }
 
-function insideBy({ x, y }: Point, { width, height }: Picture): number {
-  return Math.min(x, y, width - x, height - y);
+/** The model squeezes a limb that is cut off back into the picture, so a doubted point near an edge is outside too. */
+function isInside({ x, y, visibility }: Landmark, { width, height }: Picture, stature: number): number {
+  const margin = Math.min(x, y, width - x, height - y) / stature;
+  return ramp(margin - 0.1 * ramp(visibility, 0.65, 0.4), -0.02, 0.005);
 }
 
 export function buildSkeleton(observation: ShotObservation): Skeleton {
@@ -63,7 +65,7 @@ export function buildSkeleton(observation: ShotObservation): Skeleton {
     const depthCurve = (axis: keyof Point3) =>
       curve(({ world }) => (world[index]?.[axis] ?? 0) / metres, DEPTH_SMOOTHING_SEC);
     const [x, y, z] = [depthCurve('x'), depthCurve('y'), depthCurve('z')];
-    const inside = share((frame) => ramp(insideBy(landmarkAt(frame, index), picture) / stature, -0.02, 0.005));
+    const inside = share((frame) => isInside(landmarkAt(frame, index), picture, stature));
     const still = frames.map((frame) => {
       const landmark = landmarkAt(frame, index);
       return { ...landmark, ...minus(landmark, frame.cameraShift) };
