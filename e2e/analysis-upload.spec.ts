@@ -6,7 +6,15 @@ import { finishAnalysis } from '../apps/server/src/analyses/settle.ts';
 import { buyProduct, SAMPLE_CLIP, shotScoring, storeSampleMedia, uploadClip } from '../apps/server/test/analyses.ts';
 import type { TestServer } from '../apps/server/test/test-server.ts';
 import { drawnClip } from '../packages/engine/test-support/drawn-shooter/index.ts';
-import { chooseClip, inspectScreen, savedFiles, sendClip, shotCards, shownText } from './support/analysis.ts';
+import {
+  chooseClip,
+  inspectScreen,
+  playerWithToken,
+  savedFiles,
+  sendClip,
+  shotCards,
+  shownText,
+} from './support/analysis.ts';
 import { expect, test } from './support/fixtures.ts';
 import { button, buyButton, figure } from './support/shop.ts';
 
@@ -40,9 +48,7 @@ test('acceptance 7: a 20 s clip is refused before any upload, as are a short one
   phone,
   page,
 }) => {
-  const user = await server.signUp();
-  await buyProduct(user, 'tokens_1');
-  await phone.signIn(user, '/new-analysis');
+  await phone.signIn(await playerWithToken(server), '/new-analysis');
   const tiny = { width: 160, height: 90, fps: 10 };
   const long = await drawnClip({ camera: tiny, scene: { durationSec: 20 } });
 
@@ -92,8 +98,7 @@ test('an upload goes on from where it stopped, after a cut and after a restart',
 });
 
 test('cancelling spends nothing and keeps the clip, which cannot be sent offline', async ({ server, phone, page }) => {
-  const user = await server.signUp();
-  await buyProduct(user, 'tokens_1');
+  const user = await playerWithToken(server);
   const line = await watchParts(page, 1);
   await phone.signIn(user, '/new-analysis');
   await sendClip(page, await longUpload());
@@ -116,8 +121,7 @@ test('a clip whose credit went meanwhile waits through a purchase, and is not up
   phone,
   page,
 }) => {
-  const user = await server.signUp();
-  await buyProduct(user, 'tokens_1');
+  const user = await playerWithToken(server);
   const line = await watchParts(page, Infinity);
   await phone.signIn(user, '/new-analysis');
   await chooseClip(page, SAMPLE_CLIP);
@@ -138,8 +142,7 @@ for (const notified of [true, false]) {
     phone,
     page,
   }) => {
-    const user = await server.signUp();
-    await buyProduct(user, 'tokens_1');
+    const user = await playerWithToken(server);
     const preferences = JSON.stringify({ state: { notifications: { results: notified } }, version: 0 });
     await page.addInitScript((stored) => localStorage.setItem('preferences', stored), preferences);
     await phone.signIn(user, '/new-analysis');

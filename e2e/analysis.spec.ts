@@ -1,11 +1,12 @@
 import { execFileSync } from 'node:child_process';
 import type { Page } from '@playwright/test';
-import { buyProduct, SAMPLE_CLIP } from '../apps/server/test/analyses.ts';
+import { SAMPLE_CLIP } from '../apps/server/test/analyses.ts';
 import { drawnClip } from '../packages/engine/test-support/drawn-shooter/index.ts';
 import {
   criterionRows,
   chooseClip,
   inspectScreen,
+  playerWithToken,
   sendClip,
   shotCards,
   shownText,
@@ -52,9 +53,9 @@ function orangeUnderRing(page: Page) {
 /** In flight the ball moves about its own radius each frame, so the ring misses if place or time is off. */
 async function expectRingOnBall(page: Page) {
   for (let frame = 0; frame < 3; frame++) await button(page, 'Next frame').click();
-  for (const _zoom of ['on', 'off']) {
+  for (const zoomed of [true, false]) {
+    await page.getByRole('switch', { name: 'Zoom in on the shooter' }).setChecked(zoomed);
     await expect.poll(async () => (await videoState(page)).ready && orangeUnderRing(page)).toBeGreaterThan(0.6);
-    await page.getByRole('switch', { name: 'Zoom in on the shooter' }).click();
   }
 }
 
@@ -63,8 +64,7 @@ test('acceptance 5: a token turns an 8 s clip into 18 scores, with the overlay o
   phone,
   page,
 }) => {
-  const user = await server.signUp();
-  await buyProduct(user, 'tokens_1');
+  const user = await playerWithToken(server);
   await phone.signIn(user);
   await button(page, 'New analysis').click();
   await expect(shownText(page, 'Side view')).toBeVisible();
@@ -89,8 +89,7 @@ test('acceptance 5: a token turns an 8 s clip into 18 scores, with the overlay o
 });
 
 test('acceptance 6: a clip with nobody in it fails, and the credit comes back', async ({ server, phone, page }) => {
-  const user = await server.signUp();
-  await buyProduct(user, 'tokens_1');
+  const user = await playerWithToken(server);
   await phone.signIn(user, '/new-analysis');
   await sendClip(page, await drawnClip({ camera: { width: 640, height: 360 }, scene: { action: 'nobody' } }));
 
@@ -115,8 +114,7 @@ test('a portrait WebM with no stated length, as a browser records it, is scored 
   phone,
   page,
 }) => {
-  const user = await server.signUp();
-  await buyProduct(user, 'tokens_1');
+  const user = await playerWithToken(server);
   await phone.signIn(user, '/new-analysis');
   const source = await drawnClip({ camera: { width: 540, height: 960, distance: 4 }, scene: { durationSec: 3.5 } });
   const buffer = asLiveRecording(source);

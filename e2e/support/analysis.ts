@@ -1,4 +1,6 @@
 import { expect, type Page } from '@playwright/test';
+import { buyProduct } from '../../apps/server/test/analyses.ts';
+import type { TestServer } from '../../apps/server/test/test-server.ts';
 import { expectAccessible, screenshot } from './inspect.ts';
 import { button } from './shop.ts';
 
@@ -28,6 +30,12 @@ export async function expectVideoAt(page: Page, sec: number, name?: string) {
       return video.ready && video.paused && Math.abs(video.sec - sec) < 1 / 30;
     })
     .toBe(true);
+}
+
+export async function playerWithToken(server: TestServer) {
+  const user = await server.signUp();
+  await buyProduct(user, 'tokens_1');
+  return user;
 }
 
 /** On the New analysis screen. */

@@ -1,7 +1,8 @@
 import {
   REPLAY_BONES,
   REPLAY_JOINTS,
-  sampleAt,
+  ballAt,
+  jointsAt,
   type Hand,
   type Placement,
   type Replay,
@@ -41,10 +42,8 @@ export function ReplayOverlay({ replay, hand, sec, stage, picture, layers }: Rep
   // The ball's size tells how large the shooter is drawn.
   const weight = Math.min(Math.max(ballRadius / 4.5, 1.25), 3);
 
-  const frame = layers.skeleton ? sampleAt(replay.skeleton, sec) : undefined;
-  const joints = new Map(
-    REPLAY_JOINTS.flatMap((name, index) => (frame?.joints[index] ? [[name, onStage(frame.joints[index])]] : [])),
-  );
+  const spots = layers.skeleton ? jointsAt(replay, sec) : [];
+  const joints = new Map(REPLAY_JOINTS.flatMap((name, index) => (spots[index] ? [[name, onStage(spots[index])]] : [])));
   const isShootingArm = (joint: string) => joint === `${hand}Elbow` || joint === `${hand}Wrist`;
   const bones = (ofShootingArm: boolean) =>
     REPLAY_BONES.filter(([, to]) => isShootingArm(to) === ofShootingArm)
@@ -53,8 +52,8 @@ export function ReplayOverlay({ replay, hand, sec, stage, picture, layers }: Rep
       .join('');
 
   const flight = layers.ball ? replay.ballPath.filter((spot) => spot.inFlight) : [];
-  const ball = layers.ball ? sampleAt(replay.ballPath, sec) : undefined;
-  const ballSpot = ball && onStage(ball.at);
+  const ball = layers.ball ? ballAt(replay, sec) : null;
+  const ballSpot = ball && onStage(ball);
 
   // A dark edge keeps each line visible on a white wall and on a wooden floor.
   const edged = (path: string, colour: string, dashes?: number[]) =>

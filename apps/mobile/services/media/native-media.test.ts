@@ -25,13 +25,13 @@ afterEach(() => jest.restoreAllMocks());
 
 describe('picking', () => {
   const picker = jest.mocked(ImagePicker);
-  function offer(duration: number) {
+  function offer(duration: number, more = {}) {
     const uri = temporaryFile('video');
     for (const ask of [picker.requestCameraPermissionsAsync, picker.requestMediaLibraryPermissionsAsync]) {
       ask.mockResolvedValue({ granted: true } as any);
     }
     for (const launch of [picker.launchCameraAsync, picker.launchImageLibraryAsync]) {
-      launch.mockResolvedValue({ canceled: false, assets: [{ uri, duration } as any] });
+      launch.mockResolvedValue({ canceled: false, assets: [{ uri, duration, ...more } as any] });
     }
     return uri;
   }
@@ -45,6 +45,13 @@ describe('picking', () => {
     const uri = offer(20_000);
     expect(await pickClip('library')).toEqual({ kind: 'refused', message: expect.stringContaining('3–15 seconds') });
     expect(new File(uri).exists).toBe(false);
+  });
+
+  it('refuses a file over 100 MB only where it cannot be compressed', async () => {
+    offer(8000, { fileSize: 2e8 });
+    expect((await pickClip('library')).kind).toBe('picked');
+    offer(8000, { file: { size: 2e8 } });
+    expect(await pickClip('library')).toEqual({ kind: 'refused', message: expect.stringContaining('100 MB') });
   });
 
   it('stops the camera at 15 s, and accepts the frames by which it overruns', async () => {

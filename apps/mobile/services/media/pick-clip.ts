@@ -1,4 +1,4 @@
-import { CLIP_LIMITS, clipLengthProblem } from '@shot-analysis/core';
+import { CLIP_LIMITS, clipLengthProblem, clipSizeProblem } from '@shot-analysis/core';
 import * as ImagePicker from 'expo-image-picker';
 import { clipDuration } from './clip-duration';
 import { discardTemporary } from './user-files';
@@ -46,7 +46,9 @@ export async function pickClip(source: ClipSource): Promise<PickOutcome> {
   if (!asset) return { kind: 'cancelled' };
 
   const durationSec = await clipDuration(asset);
-  const problem = durationSec === null ? NOT_A_VIDEO : clipLengthProblem(durationSec, slackSec);
+  // Only a browser gives a `file`. It cannot compress, so there the size is final already.
+  const problem =
+    durationSec === null ? null : (clipLengthProblem(durationSec, slackSec) ?? clipSizeProblem(asset.file?.size ?? 0));
   if (durationSec !== null && !problem) return { kind: 'picked', clip: { uri: asset.uri, durationSec } };
   discardTemporary(asset.uri);
   return { kind: 'refused', message: problem ?? NOT_A_VIDEO };

@@ -1,16 +1,45 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { placeOnShooter, placeWholePicture } from './replay-framing.ts';
-import { insideFrame, sampleAt, spanAroundRelease } from './replay-timing.ts';
+import { ballAt, insideFrame, jointsAt, spanAroundRelease } from './replay-timing.ts';
 
 const PHASES = { pocket: null, load: null, set: null, release: 1, apex: null, land: null };
 
-it('shows the sample of the frame on screen, and none across a gap', () => {
-  const samples = [{ sec: 1 }, { sec: 1.033 }, { sec: 1.067 }];
-  expect(sampleAt(samples, insideFrame(32 / 30, { fps: 30 }))).toBe(samples[2]);
-  expect(sampleAt(samples, 1.06)).toBe(samples[1]);
-  expect(sampleAt(samples, 0.9)).toBeUndefined();
-  expect(sampleAt(samples, 1.5)).toBeUndefined();
+it('follows the ball through a frame with no sample, but not across a long gap or past the ends', () => {
+  const seen = [
+    [1, 0],
+    [1.033, 0.1],
+    [1.1, 0.3],
+    [1.5, 1],
+  ] as const;
+  const replay = { fps: 30, ballPath: seen.map(([sec, x]) => ({ sec, at: [x, 0], inFlight: true })) };
+  const xIn = (frame: number) => ballAt(replay, insideFrame(frame / 30, replay))?.[0];
+  expect([29, 30, 31, 32, 33, 34, 45, 46].map(xIn)).toEqual([
+    undefined,
+    0,
+    0.1,
+    expect.closeTo(0.2),
+    0.3,
+    undefined,
+    1,
+    undefined,
+  ]);
+});
+
+it('moves the joints on each frame of a thinned 60 fps clip, and draws none that is hidden', () => {
+  const skeleton = [
+    {
+      sec: 0,
+      joints: [
+        [0, 0],
+        [1, 1],
+      ],
+    },
+    { sec: 1 / 30, joints: [[0.2, 0.4], null] },
+  ];
+  const replay = { fps: 60, skeleton };
+  expect(jointsAt(replay, insideFrame(0, replay))).toEqual(skeleton[0]!.joints);
+  expect(jointsAt(replay, insideFrame(1 / 60, replay))).toEqual([[0.1, 0.2], null]);
 });
 
 it('plays only what both clips hold around their releases', () => {
