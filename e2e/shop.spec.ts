@@ -125,7 +125,7 @@ test('a coach buys a pack for a chosen team, and moves one whose team has gone',
     coach.delete(`/teams/${owls.id}`).then(() => route.continue());
   await page.route('**/purchases', deleteTeamFirst, { times: 1 });
   await buyButton(page, '25 team analyses').click();
-  await figure(page, 'Not added: 25 team analyses').scrollIntoViewIfNeeded();
+  await expect(figure(page, 'Not added: 25 team analyses')).toBeInViewport();
   await screenshot(page, 'shop-not-added');
   await button(page, 'Add to Hawks').click();
   await expect(page.getByText('Hawks has 25 analyses to assign')).toBeVisible();
@@ -145,8 +145,8 @@ test('credit history shows each purchase, spend and refund', async ({ server, ph
   await expect(page.getByText(/^(Bought|Analysis,|Refund)/)).toHaveText([
     'Refund for a failed analysis',
     'Analysis, failed and refunded',
-    'Analysis, being analysed',
-    'Analysis, being analysed',
+    'Analysis, in progress',
+    'Analysis, in progress',
     'Bought 3 tokens',
     'Bought Player plan',
   ]);

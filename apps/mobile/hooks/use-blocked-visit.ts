@@ -1,8 +1,10 @@
 import { analysesLeft } from '@shot-analysis/core';
-import { router, useFocusEffect, useLocalSearchParams, useNavigation } from 'expo-router';
-import { useCallback } from 'react';
+import { router, useFocusEffect, useLocalSearchParams, useNavigation, usePathname } from 'expo-router';
+import { useCallback, useEffect } from 'react';
 import { queryClient } from '@/services/query-client';
 import { CREDITS_KEY, creditsQuery } from './use-credits';
+
+const WITHIN_SHOP = ['/shop', '/sample', '/credit-history'];
 
 /** Shop's side of `/shop?blocked=1`, where New analysis sends a player who has no credit. */
 export function useBlockedVisit() {
@@ -16,10 +18,13 @@ export function useBlockedVisit() {
     }, []),
   );
 
-  function resume() {
-    navigation.setParams({ blocked: undefined });
-    router.push('/new-analysis');
-  }
+  // A tab keeps its parameters too, and a later purchase must not lead to New analysis.
+  const hasLeft = !WITHIN_SHOP.includes(usePathname());
+  useEffect(() => {
+    if (hasLeft) navigation.setParams({ blocked: undefined });
+  }, [hasLeft, navigation]);
+
+  const resume = () => router.navigate('/new-analysis');
 
   /** A downgrade or a team pack is a purchase too, and gives nothing to spend now. */
   async function resumeIfUnblocked() {

@@ -1,7 +1,7 @@
 import type { ProductId } from '@shot-analysis/core';
 import { useQuery } from '@tanstack/react-query';
 import { useBilling } from '@/contexts/billing';
-import { messageOf } from '@/services/api';
+import { messageOf, unreachableError } from '@/services/api/errors';
 import type { Delivery, PendingPurchase } from '@/services/billing/purchase-queue';
 import { notify } from '@/store/notice';
 import { usePurchases, type ShopTask } from '@/store/purchases';
@@ -71,6 +71,7 @@ export function useShopActions() {
       alone('restore', async () => {
         const deliveries = await queue.deliverAll(await billing.restore());
         const trouble = deliveries.find(({ status }) => status !== 'delivered');
+        if (trouble?.status === 'waiting') throw unreachableError();
         announce(trouble ?? { status: 'delivered' }, 'Your purchases are up to date.');
       }),
 

@@ -28,8 +28,9 @@ export function describeAllowance(credits: Credits): string {
     const lifts = capLiftsAt ? `It lifts on ${formatReset(capLiftsAt)}.` : 'Your plan ends before it lifts.';
     return `You've reached your ${cap}. ${lifts}`;
   }
-  const resetsAt = bindingCap === 'month' ? credits.monthResetsAt : credits.weekResetsAt;
-  return `${weekLeft} left under your ${cap}, which resets on ${formatReset(resetsAt)}.`;
+  return bindingCap === 'month'
+    ? `Your ${cap} leaves ${weekLeft}. It resets on ${formatReset(credits.monthResetsAt)}.`
+    : `Your ${cap} resets on ${formatReset(credits.weekResetsAt)}.`;
 }
 
 /** What happens next to a plan, current or past. */

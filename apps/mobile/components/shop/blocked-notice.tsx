@@ -4,8 +4,14 @@ import { Banner, Card, Text } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { countAnalyses, describeAllowance } from '@/utils/credit-words';
 
+interface BlockedNoticeProps {
+  credits: Credits;
+  canBuy: boolean;
+  onContinue: () => void;
+}
+
 /** Why a player was sent to Shop, and the way on. */
-export function BlockedNotice({ credits, onContinue }: { credits: Credits; onContinue: () => void }) {
+export function BlockedNotice({ credits, canBuy, onContinue }: BlockedNoticeProps) {
   const left = analysesLeft(credits);
   // A refund, a coach's grant or a new week can lift the block while Shop is open.
   if (left > 0) {
@@ -22,7 +28,7 @@ export function BlockedNotice({ credits, onContinue }: { credits: Credits; onCon
     <Card role="alert" style={styles.card}>
       <Text variant="score">No analyses left</Text>
       <Text>{describeAllowance(credits)}</Text>
-      <Text tone="muted">Buy a token to analyse your shot now.</Text>
+      {canBuy && <Text tone="muted">Buy a token to analyse your shot now.</Text>}
     </Card>
   );
 }

@@ -4,7 +4,7 @@ import { countAnalyses, countTokens, formatPlanDate } from '@/utils/credit-words
 function describeOutcome({ analysis }: CreditEntry): string {
   if (!analysis) return 'since deleted';
   if (analysis.status === 'done') return `scored ${analysis.overallScore}`;
-  return analysis.status === 'refunded' ? 'failed and refunded' : 'being analysed';
+  return analysis.status === 'refunded' ? 'failed and refunded' : 'in progress';
 }
 
 /** One row of the ledger, in words that a parent can follow. */
@@ -24,6 +24,8 @@ export function describeEntry(entry: CreditEntry): { title: string; detail: stri
     case 'spend':
       return { title: `Analysis, ${describeOutcome(entry)}`, detail: credit };
     case 'refund':
+      if (amount === 0)
+        return { title: 'Analysis failed', detail: 'Its team was deleted, and the credit went with it' };
       return {
         title: 'Refund for a failed analysis',
         detail: account === 'team' ? `Went back to ${team}, which you had left` : credit,

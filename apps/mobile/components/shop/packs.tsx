@@ -7,12 +7,13 @@ import type { StoreProduct } from '@/services/billing/billing';
 import { countAnalyses, formatPrice, nameProduct } from '@/utils/credit-words';
 import { useBuyButton, type Checkout } from './checkout';
 
-export function TokensSection({ checkout }: { checkout: Checkout }) {
+export function TokensSection({ owned, checkout }: { owned: number; checkout: Checkout }) {
   return (
-    <Section title="Tokens" aside="Never expire">
+    <Section title="Tokens" aside={`You have ${owned}`}>
       <Packs kind="tokens" checkout={checkout} />
       <Text variant="detail" tone="muted">
-        One token is one analysis, with or without a plan. If a clip can&apos;t be scored, you get the token back.
+        One token is one analysis, with or without a plan, and it never expires. If a clip can&apos;t be scored, you get
+        the token back.
       </Text>
     </Section>
   );

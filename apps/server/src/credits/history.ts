@@ -24,7 +24,7 @@ export async function listCreditHistory(db: Queryable, userId: string, query: Pa
         eq(creditLedger.userId, userId),
         before === undefined ? undefined : lt(creditLedger.id, before),
         // Leaving a team with nothing to give back is no movement to show.
-        or(ne(creditLedger.amount, 0), eq(creditLedger.account, 'plan')),
+        or(ne(creditLedger.amount, 0), ne(creditLedger.reason, 'return')),
       ),
     )
     .orderBy(desc(creditLedger.id))

@@ -25,6 +25,7 @@ export async function record(tx: Transaction, at: Date, ...movements: Movement[]
 
 async function changeBalance(tx: Transaction, movement: Movement): Promise<void> {
   const { amount } = movement;
+  if (amount === 0) return;
   switch (movement.account) {
     case 'plan':
       return;

@@ -48,8 +48,10 @@ export async function refundCredit(tx: Transaction, { analysisId, now }: { analy
   if (weekStart && monthKey) return record(tx, now, { ...refund, account: 'plan', weekStart, monthKey });
   if (!teamId) return record(tx, now, { ...refund, account: 'token' });
 
-  // A deleted team's credits went with it, so there is nowhere to put this one.
-  if ((await lockTeamBalance(tx, teamId)) === undefined) return;
+  // A deleted team's credits went with it. The row is still written, so that the history says what happened.
+  if ((await lockTeamBalance(tx, teamId)) === undefined) {
+    return record(tx, now, { ...refund, account: 'team', teamId, amount: 0 });
+  }
   const stayed =
     (await lockGrants(tx, teamId, [userId])).length > 0 && !(await hasLeftSince(tx, spend, userId, teamId));
   return record(tx, now, { ...refund, account: stayed ? 'grant' : 'team', teamId });

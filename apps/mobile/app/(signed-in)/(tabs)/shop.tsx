@@ -10,6 +10,7 @@ import { ManageSection } from '@/components/shop/manage-section';
 import { TeamPacksSection, TokensSection } from '@/components/shop/packs';
 import { PendingPurchases } from '@/components/shop/pending-purchases';
 import { PlansSection } from '@/components/shop/plans-section';
+import { SampleLink } from '@/components/shop/sample-link';
 import { TestStoreSection } from '@/components/shop/test-store-section';
 import { Banner, OfflineBanner, QueryState, Screen } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
@@ -19,6 +20,7 @@ import { useCredits } from '@/hooks/use-credits';
 import { useOnline } from '@/hooks/use-online';
 import { useProducts, useShopActions } from '@/hooks/use-shop';
 import { useTeams } from '@/hooks/use-teams';
+import { usePurchases } from '@/store/purchases';
 
 export default function ShopScreen() {
   const credits = useCredits();
@@ -29,17 +31,19 @@ export default function ShopScreen() {
   const { buy } = useShopActions();
   const { blocked, resume, resumeIfUnblocked } = useBlockedVisit();
   const scroll = useRef<KeyboardAwareScrollViewRef>(null);
+  const hasRefusal = usePurchases(({ pending }) => pending.some(({ refusal }) => refusal));
 
-  // A tab keeps its place, and the reason for the visit is at the top.
+  // A tab keeps its place, and what needs the player's attention is at the top.
   useEffect(() => {
-    if (blocked) scroll.current?.scrollTo({ y: 0, animated: false });
-  }, [blocked]);
+    if (blocked || hasRefusal) scroll.current?.scrollTo({ y: 0, animated: false });
+  }, [blocked, hasRefusal]);
 
   const mode = info.data?.purchases;
+  const open = online && mode !== undefined && mode !== 'unavailable';
   const coached = teams.data?.filter(({ role }) => role === 'coach') ?? [];
   const checkout: Checkout | undefined = products.data && {
     products: products.data,
-    open: online && mode !== undefined && mode !== 'unavailable',
+    open,
     buy: async (productId, teamId) => (await buy(productId, teamId)) && resumeIfUnblocked(),
   };
   const refresh = () => Promise.all([credits, products, info, teams].map((query) => query.refetch()));
@@ -57,7 +61,7 @@ export default function ShopScreen() {
       ) : (
         <>
           <View style={styles.standing}>
-            {blocked && <BlockedNotice credits={credits.data} onContinue={resume} />}
+            {blocked && <BlockedNotice credits={credits.data} canBuy={open} onContinue={resume} />}
             <CreditsStrip credits={credits.data} bare={blocked} />
             <CurrentPlan credits={credits.data} />
             <PendingPurchases teams={coached} />
@@ -76,19 +80,14 @@ export default function ShopScreen() {
             <QueryState query={products} compact />
           ) : (
             <>
-              {blocked && <TokensSection checkout={checkout} />}
+              {blocked && <TokensSection owned={credits.data.tokenBalance} checkout={checkout} />}
               <PlansSection credits={credits.data} checkout={checkout} />
-              {!blocked && <TokensSection checkout={checkout} />}
+              {!blocked && <TokensSection owned={credits.data.tokenBalance} checkout={checkout} />}
+              <SampleLink />
               <TeamPacksSection teams={coached} checkout={checkout} />
             </>
           )}
-          <Banner
-            icon="basketball-outline"
-            title="What does an analysis give you?"
-            message="18 scores, three fixes and a drill for each."
-            action={{ label: 'See a sample', onPress: () => router.push('/sample') }}
-          />
-          <ManageSection credits={credits.data} open={checkout?.open ?? false} />
+          <ManageSection credits={credits.data} open={open} />
           {mode === 'test' && <TestStoreSection />}
         </>
       )}
