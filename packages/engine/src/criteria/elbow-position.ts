@@ -1,5 +1,5 @@
 import { lean, minus, toRadians } from '../body/geometry.ts';
-import { lowest, meanOver, type Span } from '../body/signal.ts';
+import { lowest, moments, quantile, type Span } from '../body/signal.ts';
 import { degrees, offset } from '../coaching/amounts.ts';
 import type { Shot } from '../phases/shot.ts';
 import { fromTrueFront, fromTrueSide, shootingArmSight, sightOf } from '../scoring/sight.ts';
@@ -77,10 +77,15 @@ export const elbowPosition: Rule = {
       unit: 'stature',
       read(shot) {
         const { elbow, shoulder } = shot.shooting;
+        // The model pulls the elbow in towards the ball whenever it loses the arm, so the wider frames are believed.
+        const lift: Span = [shot.phases.set - 0.18, shot.phases.set + 0.07];
         return {
-          value: meanOver((t) => elbowOutside(shot, t), intoTheSet(shot)),
+          value: quantile(
+            moments(lift).map((t) => elbowOutside(shot, t)),
+            0.8,
+          ),
           at: shot.phases.set,
-          sight: Math.min(fromTrueFront(shot), sightOf([elbow, shoulder], intoTheSet(shot))),
+          sight: Math.min(fromTrueFront(shot), sightOf([elbow, shoulder], lift)),
         };
       },
       saw: (value) => `it was ${offset(value, 'outside', 'inside', 'in line with')} your shoulder`,
