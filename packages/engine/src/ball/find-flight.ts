@@ -45,9 +45,11 @@ export function findFlight(stills: Still[]): Blob[] {
 
 /** Roughly the number of frames that clearly show a ball where no hand could be holding it. */
 export function evidenceFor(run: Blob[]): number {
+  // A hand or a swaying branch makes many faint blobs, which must not outweigh a few clear ones.
+  const clearness = (blob: Blob) => ramp(blob.score, 0.25, 0.65) ** 1.5;
   const beyondArm = (blob: Blob) => ramp(distance(blob.still.shoulders, blob), ARM_REACH.usual, ARM_REACH.full);
   const beyondHands = (blob: Blob) => ramp(distanceToHands(blob.still, blob) / FINGERTIP_REACH, 0.8, 1.4);
-  return sum(run.map((blob) => Math.min(1, blob.score / 0.7) ** 2 * beyondArm(blob) * beyondHands(blob)));
+  return sum(run.map((blob) => clearness(blob) * beyondArm(blob) * beyondHands(blob)));
 }
 
 function blobsOverHands(stills: Still[], index: number): Blob[] {

@@ -1,4 +1,5 @@
 import { between, distance } from '../body/geometry.ts';
+import type { Point } from '../observation.ts';
 import { findRelease } from './find-release.ts';
 import { centreOnOutline } from './fit-outline.ts';
 import { CONVINCING_SHARE, SURELY_A_BALL, type HeldBlob } from './held-candidates.ts';
@@ -33,6 +34,8 @@ export function shotOutOfSight(stills: Still[]): Shot | NoShotReason {
   const lift = liftUpTo(stills, top);
   const best = atBestIn(lift, sightings, ({ score }) => score);
   if (best < SURELY_A_BALL) return 'no_ball';
+  const isPlainlyRound = atBestIn(lift, sightings, ({ roundness }) => roundness) >= PLAINLY_ROUND;
+  const notShot = isPlainlyRound ? 'never_left_hands' : 'no_ball';
 
   const convincing = sightings.filter(({ score }) => score >= CONVINCING_SHARE * best);
   const raise = [...lift, ...stills.slice(top + 1, top + 1 + lift.length)];
@@ -42,33 +45,36 @@ export function shotOutOfSight(stills: Still[]): Shot | NoShotReason {
     convincing.filter(({ still }) => raise.includes(still)),
   );
   const [earlier, last] = [rise.slice(-3)[0]!, rise.at(-1)!];
-  if (earlier === last || last.y > last.still.head.y - USUAL_RADIUS) return 'never_left_hands';
-
-  const ballAt = (sec: number) => {
-    const ahead = (sec - last.still.sec) / (last.still.sec - earlier.still.sec);
-    return between(earlier, last, 1 + ahead * (ahead > 0 ? LAST_PUSH : 1));
-  };
   const after = stills.slice(stills.indexOf(last.still) + 1);
   const soon = after[FRAMES_TO_EDGE - 1];
   if (!soon) return 'clip_ends';
-  const leaves = last.y < earlier.y && depthInside(soon.picture, ballAt(soon.sec)) < USUAL_RADIUS;
-  if (!leaves) return 'never_left_hands';
+  const isRisingOverhead =
+    earlier.y - last.y > Math.abs(last.x - earlier.x) / 2 && last.y < last.still.head.y - USUAL_RADIUS;
+  const ballAt = onwardFrom(earlier, last);
+  if (!isRisingOverhead || depthInside(soon.picture, ballAt(soon.sec)) > USUAL_RADIUS) return notShot;
+
   const inView = after.filter(showsHands);
   if (inView.length < FEWEST_EMPTY_FRAMES) return after.length < 2 * FEWEST_EMPTY_FRAMES ? 'clip_ends' : 'no_headroom';
   const holding = convincing.filter(({ still }) => inView.includes(still)).length;
-  if (inView.length - holding < Math.max(FEWEST_EMPTY_FRAMES, 3 * holding)) return 'never_left_hands';
-  if (!showsHands(soon) && atBestIn(lift, sightings, ({ roundness }) => roundness) < PLAINLY_ROUND) return 'no_ball';
+  if (inView.length - holding < Math.max(FEWEST_EMPTY_FRAMES, 3 * holding)) return notShot;
+  if (!isPlainlyRound && !showsHands(soon)) return 'no_ball';
 
   const releaseSec = findRelease(stills, ballAt, last.still.sec);
-  if (releaseSec === null) return 'not_a_shot';
-  const held = sightings.filter(({ still }) => still.sec <= Math.min(releaseSec, last.still.sec));
+  if (releaseSec === null) return notShot;
   return {
     releaseSec,
-    timeScale: speedBetween(earlier, last) < SLOW_LIFT ? null : 1,
+    timeScale: distance(earlier, last) / (last.still.sec - earlier.still.sec) < SLOW_LIFT ? null : 1,
     radius: look.radius,
-    held: held.map((blob) => centreOnOutline(blob, look.radius)),
+    held: rise.filter(({ still }) => still.sec <= releaseSec).map((blob) => centreOnOutline(blob, look.radius)),
     flight: [],
     launch: null,
+  };
+}
+
+function onwardFrom(earlier: Spot, last: Spot): (sec: number) => Point {
+  return (sec) => {
+    const ahead = (sec - last.still.sec) / (last.still.sec - earlier.still.sec);
+    return between(earlier, last, 1 + ahead * (ahead > 0 ? LAST_PUSH : 1));
   };
 }
 
@@ -83,8 +89,4 @@ function upToHighest(stills: Still[], sightings: HeldBlob[], convincing: HeldBlo
 
 function showsHands(still: Still): boolean {
   return depthInside(still.picture, higherWrist(still)) > HAND_IN_VIEW;
-}
-
-function speedBetween(from: Spot, to: Spot): number {
-  return distance(from, to) / (to.still.sec - from.still.sec);
 }
