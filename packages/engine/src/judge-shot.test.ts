@@ -209,7 +209,7 @@ describe('any shot, however badly tracked', () => {
       for (const fix of shot.topFixes)
         expect(rowOf(shot, fix)).toMatchObject({ confidence: 'measured', fault: expect.any(String) });
       for (const { score, confidence, note, drill, fault, evidence } of shot.criteria) {
-        expect(`${note} ${drill}`).not.toMatch(/NaN|undefined|Infinity/);
+        expect(`${note} ${drill}`).not.toMatch(/NaN|undefined|Infinity| [.,: ]/);
         if (confidence === 'estimated') expect(score).toBeGreaterThanOrEqual(5);
         if (!evidence) continue;
         const { min, max } = evidence.target;

@@ -21,7 +21,7 @@ export function length(statures: number): string {
   if (fingers) return `about the width of ${fingers}`;
   const quarters = Math.max(2, Math.round((4 * size) / BALL));
   if (quarters === 2) return 'about half a ball';
-  if (quarters === 3) return 'most of a ball';
+  if (quarters === 3) return 'almost one ball';
   if (quarters === 4) return 'about one ball';
   return `about ${Math.floor(quarters / 4)}${QUARTERS[quarters % 4]} balls`;
 }

@@ -43,8 +43,7 @@ export const elbowPosition: Rule = {
         );
         return { value, at: t, sight: Math.min(fromTrueSide(shot), shootingArmSight(shot, intoTheSet(shot))) };
       },
-      saw: (value) =>
-        `the line from your elbow to the ball tilted ${degrees(value)} ${value < 0 ? 'back' : 'forward'} `,
+      saw: (value) => `the line from your elbow to the ball tilted ${degrees(value)} ${value < 0 ? 'back' : 'forward'}`,
       aim: 'a nearly upright line, between 35° back and 20° forward',
       youthAim: 'a nearly upright line, between 35° back and 35° forward',
       praise: 'your elbow was under the ball',

@@ -41,7 +41,7 @@ export const footAlignment: Rule = {
         fault: -0.09,
         name: 'wrong_foot_ahead',
         verdict: (too) => `your other foot was ${too} far forward`,
-        cure: 'Slide the foot under your shooting hand forward.',
+        cure: 'Put your shooting foot, the one on the same side as your shooting hand, in front.',
         youthCure: 'Remember: shooting hand and front foot go on the same side.',
         drill: {
           name: 'One-two step',
@@ -54,7 +54,7 @@ export const footAlignment: Rule = {
         good: 0.12,
         fault: 0.22,
         name: 'lunge',
-        verdict: (too) => `your shooting foot was ${too} far forward`,
+        verdict: (too) => `your step was ${too} long`,
         cure: 'Take a shorter step, so that both legs can push.',
         drill: {
           name: 'Jump-stop on a line',

@@ -39,7 +39,7 @@ export const hipAlignment: Rule = {
         good: 110,
         fault: 90,
         name: 'folded_hips',
-        verdict: (too) => `you folded ${too} far over`,
+        verdict: (too) => `your hips folded ${too} far`,
         cure: 'Keep your chest up, as if showing the rim the front of your shirt.',
         drill: REACH_FOR_THE_CEILING,
       },
@@ -88,7 +88,7 @@ export const hipAlignment: Rule = {
         at: 0,
         sight: Math.min(fromSide(shot), sightOf([shot.middle.hip, shot.middle.ankle], RELEASE)),
       }),
-      saw: (value) => `your hips were ${offset(value, 'ahead of', 'behind', 'right over')} your feet as the ball left`,
+      saw: (value) => `they were ${offset(value, 'ahead of', 'behind', 'right over')} your feet as the ball left`,
       aim: 'hips right over your feet',
       praise: 'your hips stayed over your feet',
       low: {

@@ -40,8 +40,8 @@ export const setPoint: Rule = {
       read: (shot) => ballFromEyes(shot, 'y', Math.max(ESTIMATE, fromSide(shot))),
       saw: (value) =>
         `as your arm began to push, its middle was ${offset(value, 'above', 'below', 'level with')} your eyes`,
-      aim: 'eye level to 1½ balls higher',
-      youthAim: 'anywhere from your shoulder to 1½ balls above your eyes',
+      aim: 'a spot between eye level and 1½ balls above it',
+      youthAim: 'a spot between your shoulder and 1½ balls above your eyes',
       praise: 'you set the ball at a good height',
       low: {
         good: 0,
