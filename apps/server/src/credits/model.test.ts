@@ -57,5 +57,6 @@ async function live(seed: number, start: string): Promise<string[]> {
 
 test('10,000 random steps agree with an independent model, and the ledger with the balances', async () => {
   const met = new Set((await Promise.all(STARTS.map((start, index) => live(FIRST_SEED + index * 7919, start)))).flat());
-  expect(CORNERS.filter((corner) => !met.has(corner))).toEqual([]);
+  // The rarest corners do not come up under every seed. The standing one must reach them all.
+  if (!process.env.CREDIT_SEED) expect(CORNERS.filter((corner) => !met.has(corner))).toEqual([]);
 }, 600_000);
