@@ -1,5 +1,6 @@
 import { usableSources, type Credits, type UsableSource } from '@shot-analysis/core';
-import { ToggleGroup } from '@/components/ui';
+import { View } from 'react-native';
+import { ChoiceRow, Field } from '@/components/ui';
 import { countTokens, describeAllowance, nameSource } from '@/utils/credit-words';
 
 interface CreditSourcePickerProps {
@@ -21,22 +22,24 @@ function describeSpend(source: UsableSource, credits: Credits): string {
 /** Shows which credit an analysis will spend, and lets the player choose another. */
 export function CreditSourcePicker({ credits, value, onChange, disabled }: CreditSourcePickerProps) {
   const sources = usableSources(credits);
-  const sourceFor = (key: string | undefined) => sources.find((source) => keyOf(source) === key);
-  const chosen = sourceFor(value && keyOf(value));
+  const chosen = value && sources.find((source) => keyOf(source) === keyOf(value));
   return (
-    <ToggleGroup
-      label="Pay with"
-      options={sources.map((source) => ({
-        value: keyOf(source),
-        label: `${nameSource(source)} (${source.left} left)`,
-      }))}
-      value={chosen && keyOf(chosen)}
-      onChange={(key) => {
-        const source = sourceFor(key);
-        if (source) onChange(source);
-      }}
-      disabled={disabled}
-      hint={chosen ? describeSpend(chosen, credits) : 'Choose the credit to spend.'}
-    />
+    <Field label="Pay with" hint={chosen ? describeSpend(chosen, credits) : 'Choose the credit to spend.'}>
+      <View role="radiogroup" aria-label="Pay with">
+        {sources.map((source) => {
+          const label = `${nameSource(source)} (${source.left} left)`;
+          return (
+            <ChoiceRow
+              key={keyOf(source)}
+              label={label}
+              aria-label={label}
+              selected={source === chosen}
+              disabled={disabled}
+              onPress={() => onChange(source)}
+            />
+          );
+        })}
+      </View>
+    </Field>
   );
 }

@@ -63,7 +63,7 @@ export default function ShopScreen() {
           <View style={styles.standing}>
             {blocked && <BlockedNotice credits={credits.data} canBuy={open} onContinue={resume} />}
             <CreditsStrip credits={credits.data} bare={blocked} />
-            <CurrentPlan credits={credits.data} />
+            {!blocked && <CurrentPlan credits={credits.data} />}
             <PendingPurchases teams={coached} />
             {mode === 'test' && <Banner icon="flask-outline" title="Test purchases: no money is charged" />}
             {mode === 'unavailable' && (
@@ -81,6 +81,7 @@ export default function ShopScreen() {
           ) : (
             <>
               {blocked && <TokensSection owned={credits.data.tokenBalance} checkout={checkout} />}
+              {blocked && <CurrentPlan credits={credits.data} />}
               <PlansSection credits={credits.data} checkout={checkout} />
               {!blocked && <TokensSection owned={credits.data.tokenBalance} checkout={checkout} />}
               <SampleLink />
