@@ -34,8 +34,7 @@ export interface Shooter {
   /** Degrees off the true side: +90 is in front of the shooter, -90 behind. */
   yaw: number;
   view: View;
-  /** Degrees by which the picture was turned to stand the scene upright. */
-  roll: number;
+
   /** How far ahead a point seems, in `Joint.at`, for each stature that it lies out to the shooting side. */
   skew: number;
   shooting: Limbs;
@@ -96,7 +95,6 @@ export function describeShooter(observation: ShotObservation, statedHand?: Hand)
     isShootingSideNear,
     yaw,
     view: viewAt(yaw),
-    roll,
     skew: outward * forward * Math.abs(Math.sin(toRadians(yaw))),
     shooting,
     guide,
