@@ -6,6 +6,7 @@ import type { Pose } from './people/estimate-pose.ts';
 import { scalePose } from './people/move-pose.ts';
 import { showsShootingMotion } from './people/shooting-motion.ts';
 import { holdsWholeShot, withShotWindow, type ShotWindow } from './people/shot-window.ts';
+import { median } from './people/statistics.ts';
 import { turnedSize, type Clip } from './video/read-frames.ts';
 
 type Release = Extract<BallFinding, { released: true }>;
@@ -27,7 +28,9 @@ export async function observeRaise(
     const sharper = await withSharperArms(window, poses, finding.releaseSec, shot.slowness, clip.signal);
     return toObservation(clip, raise, window, sharper, finding);
   });
-  return typeof seen === 'object' && 'betterRaise' in seen ? observeRaise(clip, seen.betterRaise, false) : seen;
+  if (typeof seen === 'string' || !('betterRaise' in seen)) return seen;
+  const seenAgain = await observeRaise(clip, seen.betterRaise, false);
+  return typeof seenAgain === 'string' ? observeRaise(clip, raise, false) : seenAgain;
 }
 
 /** When a ball left the hand in this raise, or null if none was seen to. */
@@ -62,7 +65,7 @@ async function watch({ signal }: Clip, window: ShotWindow) {
 function toObservation({ info }: Clip, raise: ArmRaise, window: ShotWindow, poses: Pose[], release: Release) {
   const { frames, scale, shift, brightness } = window;
   const { quarterTurns } = raise;
-  const fps = (frames.length - 1) / (frames.at(-1)!.sec - frames[0]!.sec);
+  const fps = 1 / median(frames.slice(1).map(({ sec }, index) => sec - frames[index]!.sec));
   return {
     picture: { ...turnedSize(info, quarterTurns), fps, durationSec: info.durationSec, quarterTurns, brightness },
     poses: poses.map((pose, index) => {

@@ -1,7 +1,9 @@
 import { CLIP_LIMITS, clipFormatProblem, type Retake } from '@shot-analysis/core';
+import { partOf, SIDES } from './body/parts.ts';
 import type { ShotObservation } from './observation.ts';
 import { alsoShoots, observeRaise, releaseIn } from './observe-raise.ts';
 import { areTwoPeople, findArmRaises, type ArmRaise } from './people/arm-raises.ts';
+import type { Track } from './people/people-tracker.ts';
 import { scanPeople, type Effort } from './people/scan-people.ts';
 import { RETAKES, type RetakeCause } from './retakes.ts';
 import { probeVideo } from './video/probe-video.ts';
@@ -21,6 +23,7 @@ const MAX_RAISES = 8;
 /** Someone this much smaller than the nearest player with an arm up is on another court. */
 const BACKGROUND_STATURE_SHARE = 0.4;
 const SAME_SHOT_SEC = 1;
+const VISIBLE = 0.8;
 const DARK = 0.12;
 /** Where each stage ends, as a share of the work. */
 const PROGRESS = { quick: [0, 0.4], thorough: [0.45, 0.6], measured: 0.9 } as const;
@@ -67,7 +70,12 @@ async function search(clip: Clip, effort: Effort, onProgress?: (share: number) =
     }
     cause ??= observation;
   }
-  return cause ?? 'no_raise';
+  return cause ?? (people.some(showsBody) ? 'no_raise' : 'nobody');
+}
+
+/** A face alone, as in a selfie or on a poster, is no player. */
+function showsBody(person: Track): boolean {
+  return person.some((pose) => SIDES.some((side) => partOf(pose, side, 'knee').visibility > VISIBLE));
 }
 
 /** The raises worth a close look, the clearest first. */

@@ -9,14 +9,6 @@ export interface Crop extends Point {
   mirrored?: boolean;
 }
 
-/** The value that a model is given for each of the 256 levels of a colour. */
-export type Tones = Float32Array;
-
-/** Tones from `black` to 1. A gamma under 1 lifts the shadows. */
-export function toneCurve({ black = 0, gamma = 1 } = {}): Tones {
-  return Float32Array.from({ length: 256 }, (_, level) => black + (1 - black) * (level / 255) ** gamma);
-}
-
 /** Turns a direction in the crop into the same direction in the picture. */
 export function toPictureAxes({ turn, mirrored }: Crop, { x, y }: Point): Point {
   const across = mirrored ? -x : x;
@@ -29,28 +21,35 @@ export function toPicture(crop: Crop, spot: Point): Point {
   return { x: crop.x + offset.x * crop.side, y: crop.y + offset.y * crop.side };
 }
 
-/** Samples a crop bilinearly into three planes of `size` × `size`. What lies outside the picture is black. */
-export function cropImage({ rgb, width, height }: Frame, crop: Crop, size: number, tones: Tones) {
-  const plane = size * size;
-  const image = new Float32Array(3 * plane).fill(tones[0]!);
-  const along = toPictureAxes(crop, { x: crop.side / size, y: 0 });
+/**
+ * Samples a crop bilinearly into the three square planes of `image`, with values from `black` to 1. What lies outside
+ * the picture is black.
+ */
+export function drawCrop({ rgb, width, height }: Frame, crop: Crop, image: Float32Array, black = 0): void {
+  const plane = (image.length / 3) | 0;
+  const size = Math.sqrt(plane) | 0;
+  const { x: stepX, y: stepY } = toPictureAxes(crop, { x: crop.side / size, y: 0 });
   const stride = 3 * width;
-  for (let row = 0; row < size; row++) {
+  const gain = (1 - black) / 255 / 256 ** 2;
+  image.fill(black);
+  for (let row = 0, out = 0; row < size; row++) {
     const start = toPicture(crop, { x: 0.5 / size, y: (row + 0.5) / size });
-    for (let column = 0; column < size; column++) {
-      const x = start.x - 0.5 + column * along.x;
-      const y = start.y - 0.5 + column * along.y;
+    let x = start.x - 0.5;
+    let y = start.y - 0.5;
+    for (let column = 0; column < size; column++, out++, x += stepX, y += stepY) {
       if (!(x >= 0 && y >= 0 && x < width - 1 && y < height - 1)) continue;
-      const left = x | 0;
-      const top = y | 0;
-      const right = x - left;
-      const down = y - top;
-      for (let colour = 0, at = top * stride + 3 * left; colour < 3; colour++, at++) {
-        const upper = tones[rgb[at]!]! * (1 - right) + tones[rgb[at + 3]!]! * right;
-        const lower = tones[rgb[at + stride]!]! * (1 - right) + tones[rgb[at + stride + 3]!]! * right;
-        image[colour * plane + row * size + column] = upper + (lower - upper) * down;
+      // Whole-number weights in 256ths are much faster than fractions.
+      const right = ((x * 256) | 0) & 255;
+      const down = ((y * 256) | 0) & 255;
+      const lowerRight = right * down;
+      const upperRight = (right << 8) - lowerRight;
+      const lowerLeft = (down << 8) - lowerRight;
+      const upperLeft = 65536 - upperRight - lowerLeft - lowerRight;
+      const corner = (y | 0) * stride + 3 * (x | 0);
+      for (let at = corner, to = out; at < corner + 3; at++, to += plane) {
+        const upper = rgb[at]! * upperLeft + rgb[at + 3]! * upperRight;
+        image[to] = black + gain * (upper + rgb[at + stride]! * lowerLeft + rgb[at + stride + 3]! * lowerRight);
       }
     }
   }
-  return image;
 }

@@ -1,10 +1,8 @@
 import { execa } from 'execa';
 import { expect, it } from 'vitest';
-import { POSE_INPUT_PX } from './catalogue.ts';
 import { runModel } from './run-model.ts';
 
 const ENGINE = JSON.stringify(new URL('../index.ts', import.meta.url).href);
-const blank = () => new Float32Array(3 * POSE_INPUT_PX ** 2);
 
 it('loads no native library on import, and has telemetry off before any thread can load one', async () => {
   const script = `
@@ -29,8 +27,11 @@ it('loads no native library on import, and has telemetry off before any thread c
   expect(JSON.parse(stdout)).toEqual({ onImport: 0, atThreadStart: ['1'], afterUse: true });
 });
 
-it('replaces the threads that a failed run has ended', async () => {
-  const runs = await Promise.allSettled([1, 2, 3].map(() => runModel('lite', () => new Float32Array(3))));
-  expect(runs.map(({ status }) => status)).toEqual(['rejected', 'rejected', 'rejected']);
-  expect((await runModel('lite', blank)).landmarks).toHaveLength(195);
+it('carries on after more jobs are called off than it can hold', async () => {
+  const callOff = () => {
+    throw new Error('Called off');
+  };
+  const runs = await Promise.allSettled(Array.from({ length: 9 }, () => runModel('lite', callOff)));
+  expect(runs.filter(({ status }) => status === 'rejected')).toHaveLength(9);
+  expect((await runModel('lite', (image) => image.fill(0))).landmarks).toHaveLength(195);
 });

@@ -5,7 +5,7 @@ import { clipFolder } from '../../test-support/clip-files.ts';
 import { drawnFrame } from '../../test-support/drawn-frame.ts';
 import { liteRtModel } from '../../test-support/litert.ts';
 import { DETECTOR_INPUT_PX, POSE_INPUT_PX } from './catalogue.ts';
-import { cropImage, toneCurve } from './crop-image.ts';
+import { drawCrop } from './crop-image.ts';
 import { cachedOnnxPath } from './model-cache.ts';
 import { runModel } from './run-model.ts';
 
@@ -18,9 +18,10 @@ function largestGap(ours: Float32Array, theirs: Float32Array) {
 
 describe('a converted model answers as LiteRT.js does', () => {
   it.each(['lite', 'full', 'heavy'] as const)('pose, %s', async (name) => {
-    const image = () => cropImage(frame, crop, POSE_INPUT_PX, toneCurve());
-    const ours = await runModel(name, image);
-    const theirs = await (await liteRtModel(name))(image());
+    const image = new Float32Array(3 * POSE_INPUT_PX ** 2);
+    drawCrop(frame, crop, image);
+    const ours = await runModel(name, (input) => input.set(image));
+    const theirs = await (await liteRtModel(name))(image);
     const area = ours.heatmap.length / 39;
     const planarHeatmap = ours.heatmap.map((_, at) => theirs.Identity_3![(at % area) * 39 + Math.floor(at / area)]!);
 
@@ -32,9 +33,10 @@ describe('a converted model answers as LiteRT.js does', () => {
   });
 
   it('the detector, whose weights are sparse', async () => {
-    const image = () => cropImage(frame, crop, DETECTOR_INPUT_PX, toneCurve({ black: -1 }));
-    const ours = await runModel('detector', image);
-    const theirs = await (await liteRtModel('detector'))(image());
+    const image = new Float32Array(3 * DETECTOR_INPUT_PX ** 2);
+    drawCrop(frame, crop, image, -1);
+    const ours = await runModel('detector', (input) => input.set(image));
+    const theirs = await (await liteRtModel('detector'))(image);
     // Far from anyone the logits run into the thousands, where only their sign matters.
     const bounded = (logits: Float32Array) => logits.map(Math.tanh);
 

@@ -25,7 +25,7 @@ export interface ArmRaise {
 /** Heights of the higher wrist over the shoulders, in statures. A straight arm overhead reaches about 0.3. */
 const REACH = { raised: 0.11, lowered: 0.03, nearTop: 0.04, sink: 0.08, full: 0.21 };
 /** Statures a second. The hand of a slow shot rises about this fast at some point. */
-const SLOWEST_REAL_RISE = 0.9;
+const SLOWEST_REAL_RISE = 0.8;
 const MAX_SLOWNESS = 8;
 const MIN_POSES_TOGETHER = 3;
 const RISE_LOOK_BACK_SEC = 3;

@@ -7,10 +7,10 @@ import { cropAt } from './smooth-crops.ts';
 import { mean } from './statistics.ts';
 
 /** Real seconds around the top of the raise in which every frame gets a pose. Further out, little moves quickly. */
-const QUICK_PART = { before: 0.8, after: 0.7 };
+const QUICK_PART = { before: 0.6, after: 0.5 };
 const SLOW_PART_GAP_SEC = 0.055;
 /** Real seconds around the release in which the arms are worth the heavy model, at five times the cost. */
-const ARMS_PART = { before: 0.45, after: 0.25 };
+const ARMS_PART = { before: 0.4, after: 0.2 };
 const ARM_LANDMARKS = { first: 13, last: 22 };
 const CROP_SPREAD_SEC = 0.08;
 

@@ -1,5 +1,5 @@
 import { DETECTOR_INPUT_PX } from '../models/catalogue.ts';
-import { cropImage, toneCurve, toPicture, type Crop } from '../models/crop-image.ts';
+import { drawCrop, toPicture, type Crop } from '../models/crop-image.ts';
 import { runModel } from '../models/run-model.ts';
 import type { Frame } from '../video/frame.ts';
 import { bodyCrop, cropGap } from './body-crop.ts';
@@ -10,7 +10,7 @@ const MIN_SCORE = 0.35;
 const MAX_PEOPLE_PER_TILE = 3;
 const SAME_PERSON_GAP = 0.2;
 const VALUES_PER_BOX = 12;
-const TONES = toneCurve({ black: -1 });
+const BLACK = -1;
 
 /** The detector's 2254 anchors: three grids, with several anchors at the centre of each cell. */
 const ANCHORS = [
@@ -31,7 +31,7 @@ export interface Detection {
 
 /** Where people may stand in one tile of a frame, the likeliest first. */
 export async function detectPeople(frame: Frame, tile: Crop): Promise<Detection[]> {
-  const { boxes, scores } = await runModel('detector', () => cropImage(frame, tile, DETECTOR_INPUT_PX, TONES));
+  const { boxes, scores } = await runModel('detector', (image) => drawCrop(frame, tile, image, BLACK));
   const detections = ANCHORS.flatMap((anchor, index) => {
     const score = sigmoid(scores[index]!);
     if (score < MIN_SCORE) return [];

@@ -1,5 +1,5 @@
 import { HEATMAP_PX, POSE_INPUT_PX, type PoseModel } from '../models/catalogue.ts';
-import { cropImage, toneCurve, toPicture, toPictureAxes, type Crop, type Tones } from '../models/crop-image.ts';
+import { drawCrop, toPicture, toPictureAxes, type Crop } from '../models/crop-image.ts';
 import { runModel } from '../models/run-model.ts';
 import type { Landmark, Point, Point3 } from '../observation.ts';
 import type { Frame } from '../video/frame.ts';
@@ -21,7 +21,6 @@ export interface Pose {
 
 export interface PoseSettings {
   model: PoseModel;
-  tones?: Tones;
   signal?: AbortSignal;
 }
 
@@ -32,7 +31,6 @@ const HIPS_POINT = 33;
 const TOP_POINT = 34;
 /** x, y, z, then the logits of being unhidden and of being in the crop. */
 const VALUES_PER_LANDMARK = 5;
-const PLAIN_TONES = toneCurve();
 const HEAT_RADIUS_CELLS = 3;
 const MIN_HEAT = 0.5;
 const MAIN_JOINTS = [NOSE, ...SHOULDERS, ...HIPS, ...KNEES];
@@ -43,9 +41,9 @@ const OPPOSITE = Array.from({ length: BODY_LANDMARKS }, (_, index) =>
 );
 
 export async function estimatePose(frame: Frame, crop: Crop, settings: PoseSettings): Promise<Pose> {
-  const outputs = await runModel(settings.model, () => {
+  const outputs = await runModel(settings.model, (image) => {
     settings.signal?.throwIfAborted();
-    return cropImage(frame, crop, POSE_INPUT_PX, settings.tones ?? PLAIN_TONES);
+    drawCrop(frame, crop, image);
   });
   const value = (landmark: number, part: number) => outputs.landmarks[landmark * VALUES_PER_LANDMARK + part]!;
   const spots = Array.from({ length: TOP_POINT + 1 }, (_, landmark) => {

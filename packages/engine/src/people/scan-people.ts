@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import type { Crop } from '../models/crop-image.ts';
 import { brightnessOf } from '../video/brightness.ts';
 import type { Frame, Size } from '../video/frame.ts';
@@ -11,7 +12,7 @@ import { PeopleTracker, type Track } from './people-tracker.ts';
 export type Effort = 'quick' | 'thorough';
 
 const EFFORTS = {
-  quick: { model: 'lite', gapSec: 0.15, pixels: 960 * 540, lookEverySec: 0.6, sweepEverySec: Infinity },
+  quick: { model: 'lite', gapSec: 0.24, pixels: 854 * 480, lookEverySec: 1, sweepEverySec: Infinity },
   thorough: { model: 'full', gapSec: 0.09, pixels: 1280 * 720, lookEverySec: 0.25, sweepEverySec: 0.5 },
 } as const;
 
@@ -19,6 +20,10 @@ const EFFORTS = {
 const SWEEPS = [{}, { turn: Math.PI / 2 }, { turn: -Math.PI / 2 }, { share: 0.35 }];
 /** Sweeps cost the most, so a long clip spreads this many over its length. */
 const MAX_SWEEPS = 12;
+/** ffmpeg decodes this far ahead while the models work. */
+const FRAMES_AHEAD = 6;
+/** A short clip is scanned more densely, since it costs little. */
+const FEWEST_FRAMES = 20;
 /** A real person is this clear in at least a few frames; a pattern that fooled the model is not. */
 const REAL_PERSON = { poses: 3, clarity: { lite: 0.56, full: 0.62 } };
 
@@ -39,7 +44,12 @@ export async function scanPeople(clip: Clip, effort: Effort, onProgress?: (share
 
   let brightness = 0;
   let previous: Frame | undefined;
-  for await (const frame of readFrames(clip, { size, minGapSec: gapSec, hurried: effort === 'quick' })) {
+  const frames = readFrames(clip, {
+    size,
+    minGapSec: Math.min(gapSec, info.durationSec / FEWEST_FRAMES),
+    hurried: effort === 'quick',
+  });
+  for await (const frame of Readable.from(frames, { highWaterMark: FRAMES_AHEAD }) as AsyncIterable<Frame>) {
     if (previous) motion.add(previous, frame, tracker.crops);
     await tracker.advance(frame, tilesAt(frame.sec, tracker.seesSomeone));
     previous = frame;

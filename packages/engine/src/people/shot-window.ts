@@ -28,10 +28,10 @@ const SPAN_SEC = { before: 1.35, after: 1.3 };
 const NEEDED_SEC = { before: 1, after: 0.8 };
 const FRAMES_PER_SEC = 30;
 /** The pose model sees a person about 200 px tall, so more detail than this only costs time and memory. */
-const MAX_STATURE_PX = 300;
+const MAX_STATURE_PX = 264;
 /** Statures around the hips, with room for the first part of the flight. */
 const ROOM = { sideways: 2, above: 2, below: 0.8 };
-const MAX_WINDOW_BYTES = 150 * 2 ** 20;
+const MAX_WINDOW_BYTES = 100 * 2 ** 20;
 
 /** One block serves every window in turn, since the garbage collector would let several pile up. */
 const spareBlocks: Uint8Array[] = [];

@@ -24,7 +24,7 @@ export interface FrameRequest {
   span?: { fromSec: number; toSec: number };
   /** A frame that follows the last one kept by less than this is left out. */
   minGapSec: number;
-  /** Skips decoding the frames that no other frame depends on. For sparse reads. */
+  /** Skips deblocking, and the frames that no other frame depends on. For sparse reads. */
   hurried?: boolean;
   /** Where to put a frame's pixels. */
   allocate?: (bytes: number) => Uint8Array;
@@ -89,7 +89,7 @@ function decodeArgs({ path, info }: Clip, { size, quarterTurns = 0, cut, span, m
   return [
     ...FFMPEG_FLAGS,
     ...['-threads', `${DECODE_THREADS}`, '-filter_threads', '1'],
-    ...(hurried ? ['-skip_frame', 'noref'] : []),
+    ...(hurried ? ['-skip_frame', 'noref', '-skip_loop_filter', 'all'] : []),
     ...(span && span.fromSec > 0 ? ['-ss', span.fromSec.toFixed(6)] : []),
     ...(span ? ['-t', (span.toSec - span.fromSec).toFixed(6)] : []),
     ...safeInputArgs(path),
