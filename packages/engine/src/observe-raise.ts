@@ -1,12 +1,12 @@
 import { followBall, type BallFinding, type NoShotReason } from './ball/index.ts';
 import type { BallTrack, Point, ShotObservation } from './observation.ts';
 import type { ArmRaise } from './people/arm-raises.ts';
-import { findPoses, withSharperArms } from './people/dense-poses.ts';
-import type { Pose } from './people/estimate-pose.ts';
+import { findPoses, withSharperArms, type PosedFrames } from './people/dense-poses.ts';
 import { scalePose } from './people/move-pose.ts';
 import { showsShootingMotion } from './people/shooting-motion.ts';
 import { holdsWholeShot, withShotWindow, type ShotWindow } from './people/shot-window.ts';
-import { median } from './people/statistics.ts';
+import { mean, median } from './body/signal.ts';
+import { brightnessOf } from './video/brightness.ts';
 import { turnedSize, type Clip } from './video/read-frames.ts';
 
 type Release = Extract<BallFinding, { released: true }>;
@@ -20,13 +20,13 @@ export async function observeRaise(
   mayMove = true,
 ): Promise<ShotObservation | NoShotReason> {
   const seen = await withShotWindow(clip, raise, async (window) => {
-    const { poses, finding } = await watch(clip, window);
+    const { finding, ...posed } = await watch(clip, window);
     if (!finding.released) return finding.reason;
     // The ball knows the moment and the pace better than the scan did, above all in slow motion.
     const shot = { topSec: finding.releaseSec, slowness: finding.timeScale ? 1 / finding.timeScale : raise.slowness };
     if (mayMove && !holdsWholeShot(raise, shot, clip.info.durationSec)) return { betterRaise: { ...raise, ...shot } };
-    const sharper = await withSharperArms(window, poses, finding.releaseSec, shot.slowness, clip.signal);
-    return toObservation(clip, raise, window, sharper, finding);
+    const sharper = await withSharperArms(window, posed, finding.releaseSec, shot.slowness, clip.signal);
+    return toObservation(clip, raise, window, { ...posed, poses: sharper }, finding);
   });
   if (typeof seen === 'string' || !('betterRaise' in seen)) return seen;
   const seenAgain = await observeRaise(clip, seen.betterRaise, false);
@@ -55,15 +55,21 @@ export function alsoShoots(clip: Clip, raise: ArmRaise): Promise<boolean> {
 }
 
 async function watch({ signal }: Clip, window: ShotWindow) {
-  const { frames } = window;
-  const poses = await findPoses(window, signal);
+  const { frames, poses } = await findPoses(window, signal);
   const finding: BallFinding =
     poses.length < MIN_POSES ? { released: false, reason: 'no_ball' } : followBall({ frames, poses });
-  return { poses, finding };
+  return { frames, poses, finding };
 }
 
-function toObservation({ info }: Clip, raise: ArmRaise, window: ShotWindow, poses: Pose[], release: Release) {
-  const { frames, scale, shift, brightness } = window;
+function toObservation(
+  { info }: Clip,
+  raise: ArmRaise,
+  window: ShotWindow,
+  { frames, poses }: PosedFrames,
+  release: Release,
+) {
+  const { scale, shift, body } = window;
+  const brightness = mean(frames.map((frame) => brightnessOf(frame, body)));
   const { quarterTurns } = raise;
   const fps = 1 / median(frames.slice(1).map(({ sec }, index) => sec - frames[index]!.sec));
   return {

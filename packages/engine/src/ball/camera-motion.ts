@@ -1,6 +1,6 @@
 import { distance } from '../body/geometry.ts';
 import type { Point } from '../observation.ts';
-import { median } from '../people/statistics.ts';
+import { median } from '../body/signal.ts';
 import type { Box } from '../video/frame.ts';
 import { depthInside, type Thumbnail } from './thumbnail.ts';
 

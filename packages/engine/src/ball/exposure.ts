@@ -1,6 +1,5 @@
 import { clamp } from '../body/geometry.ts';
-import { quantile } from '../body/signal.ts';
-import { median } from '../people/statistics.ts';
+import { quantile, median } from '../body/signal.ts';
 import type { Box } from '../video/frame.ts';
 import { indexIn, overlap, type Thumbnail } from './thumbnail.ts';
 

@@ -1,4 +1,4 @@
-import { median } from '../people/statistics.ts';
+import { median } from '../body/signal.ts';
 import { handHeight, type Blob, type Still } from './stills.ts';
 import { STATURE } from './units.ts';
 

@@ -1,4 +1,5 @@
 import { between, distance } from '../body/geometry.ts';
+import { quantile } from '../body/signal.ts';
 import type { Point } from '../observation.ts';
 import { findRelease } from './find-release.ts';
 import { centreOnOutline } from './fit-outline.ts';
@@ -19,6 +20,8 @@ const FRAMES_TO_EDGE = 4;
 const LAST_PUSH = 1.4;
 /** A ball in a hand this far inside the picture would show. */
 const HAND_IN_VIEW = 0.12 * STATURE;
+/** How much of its full reach a shooting arm has as the ball leaves. */
+const REACH_SHARE_AT_RELEASE = 0.9;
 const FEWEST_EMPTY_FRAMES = 5;
 /** Per second of the file. At the end of a lift in real time the ball rises faster. */
 const SLOW_LIFT = 0.9 * STATURE;
@@ -59,16 +62,25 @@ export function shotOutOfSight(stills: Still[]): Shot | NoShotReason {
   if (inView.length - holding < Math.max(FEWEST_EMPTY_FRAMES, 3 * holding)) return notShot;
   if (!isPlainlyRound && !showsHands(soon)) return 'no_ball';
 
-  const releaseSec = findRelease(stills, ballAt, last.still.sec);
-  if (releaseSec === null) return notShot;
+  const tracedSec = findRelease(stills, ballAt, last.still.sec);
+  if (tracedSec === null) return notShot;
+  const isSlowed = distance(earlier, last) / (last.still.sec - earlier.still.sec) < SLOW_LIFT;
+  // In slow motion the ball is out of the picture many frames before it leaves the hand, so the arm must tell.
+  const releaseSec = isSlowed ? Math.max(tracedSec, armNearlyStraightSec(after)) : tracedSec;
   return {
     releaseSec,
-    timeScale: distance(earlier, last) / (last.still.sec - earlier.still.sec) < SLOW_LIFT ? null : 1,
+    timeScale: isSlowed ? null : 1,
     radius: look.radius,
     held: rise.filter(({ still }) => still.sec <= releaseSec).map((blob) => centreOnOutline(blob, look.radius)),
     flight: [],
     launch: null,
   };
+}
+
+function armNearlyStraightSec(stills: Still[]): number {
+  const reaches = stills.map((still) => distance(higherWrist(still), still.shoulders));
+  const fullReach = quantile(reaches, 0.9);
+  return stills[reaches.findIndex((reach) => reach >= REACH_SHARE_AT_RELEASE * fullReach)]!.sec;
 }
 
 function onwardFrom(earlier: Spot, last: Spot): (sec: number) => Point {
@@ -81,9 +93,12 @@ function onwardFrom(earlier: Spot, last: Spot): (sec: number) => Point {
 /** The sightings up to the ball's highest: its highest convincing one, and any faint ones that carry straight on up. */
 function upToHighest(stills: Still[], sightings: HeldBlob[], convincing: HeldBlob[]): HeldBlob[] {
   let last = sightings.indexOf(convincing.reduce((a, b) => (b.y < a.y ? b : a)));
-  const carriesOn = (from: HeldBlob, to?: HeldBlob) =>
-    to && to.y < from.y && to.still === stills[stills.indexOf(from.still) + 1];
-  while (carriesOn(sightings[last]!, sightings[last + 1])) last++;
+  // A pushed ball does not slow down; a faint blob that does is the hand it has left.
+  const carriesOn = (before: HeldBlob | undefined, from: HeldBlob, to?: HeldBlob) =>
+    to &&
+    from.y - to.y > Math.max(0, ((before ?? from).y - from.y) / 2) &&
+    to.still === stills[stills.indexOf(from.still) + 1];
+  while (carriesOn(sightings[last - 1], sightings[last]!, sightings[last + 1])) last++;
   return sightings.slice(0, last + 1);
 }
 

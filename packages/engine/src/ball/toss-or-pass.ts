@@ -1,5 +1,5 @@
 import { toDegrees } from '../body/geometry.ts';
-import { median } from '../people/statistics.ts';
+import { median } from '../body/signal.ts';
 import type { Path } from './fit-path.ts';
 import { handHeight, type Still } from './stills.ts';
 import { STATURE } from './units.ts';

@@ -28,6 +28,8 @@ export function quantile(values: readonly number[], share: number): number {
   return mix(sorted[Math.floor(place)] ?? NaN, sorted[Math.ceil(place)] ?? NaN, place % 1);
 }
 
+export const median = (values: ArrayLike<number>): number => quantile(Array.from(values), 0.5);
+
 export const meanOver = (signal: Signal, span: Span): number => mean(moments(span).map(signal));
 export const medianOver = (signal: Signal, span: Span): number => quantile(moments(span).map(signal), 0.5);
 

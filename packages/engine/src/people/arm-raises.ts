@@ -4,7 +4,8 @@ import { ANKLES, between, SHOULDERS, statureOf, WRISTS } from './body.ts';
 import type { Pose } from './estimate-pose.ts';
 import { turnPose } from './move-pose.ts';
 import type { Track } from './people-tracker.ts';
-import { clamp, mean } from './statistics.ts';
+import { clamp } from '../body/geometry.ts';
+import { mean } from '../body/signal.ts';
 
 /** A hand going up over the head. Only the ball can say whether it was a shot. */
 export interface ArmRaise {

@@ -1,6 +1,6 @@
+import { distance } from '../body/geometry.ts';
 import type { Crop } from '../models/crop-image.ts';
 import type { Point } from '../observation.ts';
-import { distance } from './body.ts';
 
 const SIDE_PER_RADIUS = 2.5;
 

@@ -1,5 +1,6 @@
+import { distance } from '../body/geometry.ts';
 import type { Landmark, Point } from '../observation.ts';
-import { median } from './statistics.ts';
+import { median } from '../body/signal.ts';
 
 /** BlazePose's landmark numbers, left then right. */
 export const NOSE = 0;
@@ -12,10 +13,6 @@ export const ANKLES = [27, 28] as const;
 
 /** The share of stature that trunk, thigh and shank make up. */
 const LIMB_SHARE = 0.78;
-
-export function distance(a: Point, b: Point): number {
-  return Math.hypot(a.x - b.x, a.y - b.y);
-}
 
 export function between(landmarks: Landmark[], [left, right]: readonly [number, number]): Point {
   return { x: (landmarks[left]!.x + landmarks[right]!.x) / 2, y: (landmarks[left]!.y + landmarks[right]!.y) / 2 };

@@ -4,7 +4,7 @@ import { estimatePose, showsPerson, type Pose, type PoseSettings } from './estim
 import type { Track } from './people-tracker.ts';
 import type { ShotWindow } from './shot-window.ts';
 import { cropAt } from './smooth-crops.ts';
-import { mean } from './statistics.ts';
+import { mean } from '../body/signal.ts';
 
 /** Real seconds around the top of the raise in which every frame gets a pose. Further out, little moves quickly. */
 const QUICK_PART = { before: 0.6, after: 0.5 };
@@ -14,36 +14,53 @@ const ARMS_PART = { before: 0.4, after: 0.2 };
 const ARM_LANDMARKS = { first: 13, last: 22 };
 const CROP_SPREAD_SEC = 0.08;
 
+export interface PosedFrames {
+  frames: Frame[];
+  /** On some of the frames, in time order. */
+  poses: Pose[];
+}
+
 /**
  * The shooter's pose through a window, in two interleaved passes. The second takes its crops from the first and sees
  * the picture mirrored, so that smoothing averages away what the model gets wrong on one side only.
  */
-export async function findPoses(window: ShotWindow, signal?: AbortSignal): Promise<Pose[]> {
-  const { frames, scanned, topSec, slowness } = window;
+export async function findPoses(window: ShotWindow, signal?: AbortSignal): Promise<PosedFrames> {
+  const { scanned, topSec, slowness } = window;
   const settings = { model: 'full', signal } as const;
+  const mirrored = facesLeft(scanned);
+  const frames: Frame[] = [];
+  const skipped: Frame[] = [];
+  const firstPass: Promise<Pose[]>[] = [];
   let lastSec = -Infinity;
-  const spaced = frames.filter(({ sec }) => {
-    const isDue = sec - lastSec >= SLOW_PART_GAP_SEC * slowness;
-    if (isDue) lastSec = sec;
-    return isDue;
-  });
-  const first = await posesOn(spaced, scanned, slowness, facesLeft(scanned), settings);
-  if (first.length === 0) return [];
+  // The first pass runs while the rest of the window is still being decoded.
+  for await (const frame of window.arriving) {
+    frames.push(frame);
+    if (frame.sec - lastSec < SLOW_PART_GAP_SEC * slowness) {
+      skipped.push(frame);
+      continue;
+    }
+    lastSec = frame.sec;
+    const posing = posesOn([frame], scanned, slowness, mirrored, settings);
+    // A failure is thrown below, unless the decoding fails first.
+    posing.catch(() => {});
+    firstPass.push(posing);
+  }
+  const first = (await Promise.all(firstPass)).flat();
+  if (first.length === 0) return { frames, poses: [] };
 
-  const rest = within(frames, topSec, QUICK_PART, slowness).filter((frame) => !spaced.includes(frame));
-  const second = await posesOn(rest, first, slowness, !facesLeft(scanned), settings);
-  return [...first, ...second].sort((a, b) => a.sec - b.sec);
+  const second = await posesOn(within(skipped, topSec, QUICK_PART, slowness), first, slowness, !mirrored, settings);
+  return { frames, poses: [...first, ...second].sort((a, b) => a.sec - b.sec) };
 }
 
 /** The poses with their arms, from the lift to the finish, taken from the heavy model, which loses them less behind the ball. */
 export async function withSharperArms(
   window: ShotWindow,
-  poses: Pose[],
+  { frames: allFrames, poses }: PosedFrames,
   releaseSec: number,
   slowness: number,
   signal?: AbortSignal,
 ) {
-  const frames = within(window.frames, releaseSec, ARMS_PART, slowness).filter((frame) =>
+  const frames = within(allFrames, releaseSec, ARMS_PART, slowness).filter((frame) =>
     poses.some(({ sec }) => sec === frame.sec),
   );
   const sharper = await posesOn(frames, poses, slowness, facesLeft(window.scanned), { model: 'heavy', signal });

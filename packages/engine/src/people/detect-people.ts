@@ -3,7 +3,7 @@ import { drawCrop, toPicture, type Crop } from '../models/crop-image.ts';
 import { runModel } from '../models/run-model.ts';
 import type { Frame } from '../video/frame.ts';
 import { bodyCrop, cropGap } from './body-crop.ts';
-import { sigmoid } from './statistics.ts';
+import { sigmoid } from '../models/sigmoid.ts';
 
 /** Low, because the pose model confirms each find. */
 const MIN_SCORE = 0.35;

@@ -5,7 +5,8 @@ import type { Landmark, Point, Point3 } from '../observation.ts';
 import type { Frame } from '../video/frame.ts';
 import { bodyCrop } from './body-crop.ts';
 import { HIPS, KNEES, NOSE, SHOULDERS } from './body.ts';
-import { mean, sigmoid } from './statistics.ts';
+import { mean } from '../body/signal.ts';
+import { sigmoid } from '../models/sigmoid.ts';
 
 export interface Pose {
   sec: number;

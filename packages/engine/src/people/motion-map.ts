@@ -2,7 +2,8 @@ import type { Crop } from '../models/crop-image.ts';
 import type { Point } from '../observation.ts';
 import { meanOverBox } from '../video/brightness.ts';
 import type { Box, Frame, Size } from '../video/frame.ts';
-import { clamp, median } from './statistics.ts';
+import { clamp } from '../body/geometry.ts';
+import { median } from '../body/signal.ts';
 
 const CELLS_ON_SHORT_SIDE = 16;
 /** The detector misses small or dark people on the whole frame, and finds them on tiles of this share of it. */

@@ -1,5 +1,4 @@
 import type { Point } from '../observation.ts';
-import { brightnessOf } from '../video/brightness.ts';
 import type { Box, Frame, Size } from '../video/frame.ts';
 import { readFrames, scaledSize, turnedSize, type Clip } from '../video/read-frames.ts';
 import { withoutRepeats } from '../video/repeated-frames.ts';
@@ -8,19 +7,19 @@ import { bodyBox } from './motion-map.ts';
 import { scalePose } from './move-pose.ts';
 import type { Track } from './people-tracker.ts';
 import { cropAt } from './smooth-crops.ts';
-import { clamp, mean } from './statistics.ts';
+import { clamp } from '../body/geometry.ts';
 
 /** The seconds and the part of the picture around one arm raise. */
 export interface ShotWindow extends Pick<ArmRaise, 'topSec' | 'slowness'> {
-  /** Upright and distinct, about 30 to a real second. */
-  frames: Frame[];
+  /** Upright and distinct, about 30 to a real second. They are decoded as they are read, and can be read once. */
+  arriving: AsyncIterable<Frame>;
   /** The scanned poses, in the frames' pixels. */
   scanned: Track;
   /** A point of the frames times `scale`, plus `shift`, is that point of the upright picture. */
   scale: number;
   shift: Point;
-  /** Around the shooter, from 0 to 1. */
-  brightness: number;
+  /** Where in the frames the shooter is at the top of the raise. */
+  body: Box;
 }
 
 /** Real seconds around the top of the raise: from before the dip until after the landing. */
@@ -58,17 +57,17 @@ function spanOf(
   };
 }
 
-/** Decodes a window and lends it to `use`. The frames' memory is reused afterwards. */
+/** Opens a window and lends it to `use`. The frames' memory is reused afterwards. */
 export async function withShotWindow<T>(clip: Clip, raise: ArmRaise, use: (window: ShotWindow) => Promise<T>) {
   const block = spareBlocks.pop() ?? new Uint8Array(MAX_WINDOW_BYTES);
   try {
-    return await use(await readWindow(clip, raise, block));
+    return await use(openWindow(clip, raise, block));
   } finally {
     if (spareBlocks.length === 0) spareBlocks.push(block);
   }
 }
 
-async function readWindow(clip: Clip, raise: ArmRaise, block: Uint8Array): Promise<ShotWindow> {
+function openWindow(clip: Clip, raise: ArmRaise, block: Uint8Array): ShotWindow {
   const { info } = clip;
   const { topSec, slowness, quarterTurns } = raise;
   const span = spanOf(raise, SPAN_SEC, info.durationSec);
@@ -86,16 +85,14 @@ async function readWindow(clip: Clip, raise: ArmRaise, block: Uint8Array): Promi
   // Uneven frame rates can put more frames in the span than the mean rate promised.
   const allocate = (bytes: number) =>
     used + bytes <= block.length ? block.subarray(used, (used += bytes)) : new Uint8Array(bytes);
-  const frames: Frame[] = [];
   const minGapSec = (everyNth - 0.4) / info.fps;
-  for await (const frame of readFrames(clip, { size, quarterTurns, cut, span, minGapSec, allocate }))
-    frames.push(frame);
+  const frames = readFrames(clip, { size, quarterTurns, cut, span, minGapSec, allocate });
 
   const scanned = raise.upright.map((pose) => scalePose(pose, zoom, { x: -cut.x, y: -cut.y }));
   const body = bodyBox(cropAt(scanned, topSec));
   return {
-    frames: withoutRepeats(frames, body),
-    brightness: mean(frames.map((frame) => brightnessOf(frame, body))),
+    arriving: withoutRepeats(frames, body),
+    body,
     scanned,
     topSec,
     slowness,

@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { describe, expect, it } from 'vitest';
 import { clipFolder, H264 } from '../../test-support/clip-files.ts';
 import { brightnessOf } from './brightness.ts';
@@ -59,13 +60,14 @@ describe('readFrames', () => {
 
 describe('withoutRepeats', () => {
   const whole = { x: 0, y: 0, width: 160, height: 90 };
+  const distinctIn = async (path: string) => Readable.from(withoutRepeats(await framesOf(path), whole)).toArray();
 
   it('finds 24 fps carried in 30', async () => {
     const path = await make('24-in-30.mp4', ...source('testsrc2=s=160x90:r=24:d=2'), '-vf', 'fps=30', ...H264);
-    expect(withoutRepeats(await framesOf(path), whole).length).toBeCloseTo(48, -0.5);
+    expect((await distinctIn(path)).length).toBeCloseTo(48, -0.5);
   });
 
   it('keeps every frame of true 30 fps', async () => {
-    expect(withoutRepeats(await framesOf(await make('true-30.mp4', ...PATTERN, ...H264)), whole)).toHaveLength(60);
+    expect(await distinctIn(await make('true-30.mp4', ...PATTERN, ...H264))).toHaveLength(60);
   });
 });

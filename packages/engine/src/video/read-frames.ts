@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { createInterface } from 'node:readline';
 import type { Readable } from 'node:stream';
 import { execa } from 'execa';
@@ -31,7 +32,7 @@ export interface FrameRequest {
 }
 
 const DECODE_TIME_LIMIT_MS = 300_000;
-const DECODE_THREADS = 2;
+const DECODE_THREADS = Math.min(4, availableParallelism());
 const TURN_FILTERS = [[], ['transpose=clock'], ['hflip', 'vflip'], ['transpose=cclock']] as const;
 /** Writes each frame's time to descriptor 3; the filter prints only for frames that carry some metadata. */
 const PRINT_TIMES = ['metadata=mode=add:key=kept:value=1', "metadata=mode=print:key=kept:direct=1:file='pipe\\:3'"];

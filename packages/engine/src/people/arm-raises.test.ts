@@ -1,0 +1,60 @@
+import { describe, expect, it } from 'vitest';
+import { drawShot, type DrawnOptions } from '../../test-support/drawn-shooter/index.ts';
+import { areTwoPeople, findArmRaises } from './arm-raises.ts';
+import { turnPose } from './move-pose.ts';
+import type { Track } from './people-tracker.ts';
+import { showsShootingMotion } from './shooting-motion.ts';
+
+const PICTURE = { width: 1280, height: 720 };
+
+function trueTrack(options: DrawnOptions = {}, everyNth = 8): Track {
+  const { frames, staturePx } = drawShot(options).truth;
+  return frames
+    .filter((_, index) => index % everyNth === 0)
+    .map((frame) => ({
+      ...frame,
+      presence: 1,
+      clarity: 1,
+      crop: { ...frame.landmarks[24]!, side: staturePx, turn: 0 },
+    }));
+}
+
+describe('findArmRaises', () => {
+  it.each(['adult', 'child'] as const)('finds one raise near the release: %s', (age) => {
+    const raises = findArmRaises(trueTrack({ build: { age } }), PICTURE);
+    expect(raises).toMatchObject([{ quarterTurns: 0, slowness: 1 }]);
+    expect(Math.abs(raises[0]!.topSec - 1.51)).toBeLessThan(0.3);
+  });
+
+  it('finds none in dribbling', () => {
+    expect(findArmRaises(trueTrack({ scene: { action: 'stand', dribbles: 2 } }), PICTURE)).toEqual([]);
+  });
+
+  it('notices slow motion', () => {
+    const slowed = trueTrack({ camera: { timeScale: 1 / 8 }, scene: { durationSec: 12, releaseSec: 8 } });
+    expect(findArmRaises(slowed, PICTURE)[0]!.slowness).toBeGreaterThan(2);
+  });
+
+  it.each([1, 2, 3] as const)('undoes %i quarter turns', (turns) => {
+    const track = trueTrack();
+    const turnedPicture = turns === 2 ? PICTURE : { width: PICTURE.height, height: PICTURE.width };
+    const [raise] = findArmRaises(
+      track.map((pose) => turnPose(pose, PICTURE, turns)),
+      turnedPicture,
+    );
+    expect(raise!.quarterTurns).toBe(4 - turns);
+    expect(raise!.upright[0]!.landmarks[0]!.x).toBeCloseTo(track[0]!.landmarks[0]!.x);
+  });
+});
+
+it('takes a track that was lost and found for one person', () => {
+  const track = trueTrack();
+  expect(areTwoPeople(track.slice(0, 5), track.slice(6))).toBe(false);
+  expect(areTwoPeople(track, trueTrack())).toBe(true);
+});
+
+it('tells a shooting motion from a catch, which is the same motion backwards', () => {
+  const shot = trueTrack({ scene: { durationSec: 2 } }, 1);
+  expect(showsShootingMotion(shot, 1)).toBe(true);
+  expect(showsShootingMotion(shot.map((pose) => ({ ...pose, sec: -pose.sec })).reverse(), 1)).toBe(false);
+});
