@@ -6,12 +6,17 @@ import { execa } from 'execa';
 import { findFreePort } from '../src/platform/free-port.ts';
 
 export const REPOSITORY = join(import.meta.dirname, '../../..');
-const FROM_SOURCE = [process.execPath, '--import', 'tsx', join(REPOSITORY, 'apps/server/src/cli/main.ts')];
+
+/** The command line as a checkout runs it, after any modules that are to be loaded first. */
+export function fromSource(...preloads: string[]) {
+  const imports = ['tsx', ...preloads].flatMap((module) => ['--import', module]);
+  return [process.execPath, ...imports, join(REPOSITORY, 'apps/server/src/cli/main.ts')];
+}
 
 type Env = Record<string, string>;
 
 /** Runs `shot-analysis` as its own process. The result is a promise too, which never rejects. */
-export function runCommand(args: string[], env: Env, { command = FROM_SOURCE, cwd = REPOSITORY } = {}) {
+export function runCommand(args: string[], env: Env, { command = fromSource(), cwd = REPOSITORY } = {}) {
   // Settings of the person running the tests must not point a test at their own data.
   const inherited = Object.entries(process.env).filter(([name]) => !/^(DATABASE_URL|DATA_DIR|HOST|S3_.*)$/.test(name));
   return execa(command[0]!, [...command.slice(1), ...args], {

@@ -1,10 +1,9 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { pathToFileURL } from 'node:url';
 import { readConfig } from '../../src/platform/config.ts';
 import { findFreePort } from '../../src/platform/free-port.ts';
 import { openServices } from '../../src/platform/services.ts';
-import { eventually, runCommand, stopProcess, tempFolder } from '../processes.ts';
+import { eventually, fromSource, runCommand, stopProcess, tempFolder } from '../processes.ts';
 
 /** One process, started again whenever it ends, as a service manager would. */
 function supervise(command: string, env: Record<string, string>, readyLine: string) {
@@ -15,7 +14,7 @@ function supervise(command: string, env: Record<string, string>, readyLine: stri
 
   const running = (async () => {
     while (!isStopping) {
-      child = runCommand([command], env);
+      child = runCommand([command], env, { command: fromSource(new URL('failing-disk.ts', import.meta.url).href) });
       child.stdout.on('data', (chunk) => (isReady ||= String(chunk).includes(readyLine)));
       const { signal, stderr } = await child;
       if (signal !== 'SIGKILL' && !isStopping && isReady) ownExits.push(`${command}: ${stderr.slice(-400)}`);
@@ -53,14 +52,12 @@ export async function startDeployment() {
     WORKERS: '0',
     TEST_PURCHASES: 'true',
     DISK_FAULT_FILE: diskFaultFile,
-    NODE_OPTIONS: `--import tsx --import ${pathToFileURL(join(import.meta.dirname, 'failing-disk.ts'))}`,
   };
   const ports = [await findFreePort(), await findFreePort()];
   const apis = ports.map((port) => supervise('serve', { ...env, PORT: String(port) }, 'Server listening'));
   const workers = ports.map(() => supervise('worker', env, 'worker ready'));
   const processes = [...apis, ...workers];
   const ready = () => Promise.all(processes.map((each) => each.ready()));
-  await ready();
 
   return {
     services,

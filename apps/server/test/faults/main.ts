@@ -53,6 +53,7 @@ async function injectFaults(): Promise<string[]> {
 }
 
 try {
+  await deployment.ready();
   const players = [];
   while (players.length < PLAYERS) players.push(await createPlayer(deployment.urls, seed + players.length + 1, clips));
   const [faults, ...actions] = await Promise.all([
