@@ -1,12 +1,11 @@
-import { createHash } from 'node:crypto';
 import type { Assignment, Team } from '@shot-analysis/core';
 import { and, eq } from 'drizzle-orm';
 import { assignCredits } from '../credits/team-credits.ts';
-import { ApiError } from '../http/api-error.ts';
 import type { Transaction } from '../platform/database.ts';
 import type { Services } from '../platform/services.ts';
 import { actOnTeam, type Member } from './access.ts';
 import { readTeam } from './read-teams.ts';
+import { clientIdReused, digestOf } from './retries.ts';
 import { assignments } from './tables.ts';
 
 export function assignAnalyses({ db, clock }: Services, coach: Member, assignment: Assignment): Promise<Team> {
@@ -23,14 +22,12 @@ export function assignAnalyses({ db, clock }: Services, coach: Member, assignmen
 /** False for the retry of a request that was already carried out. */
 async function recordIfNew(tx: Transaction, teamId: string, { clientId, userIds, count }: Assignment) {
   if (!clientId) return true;
-  const requestHash = createHash('sha256').update(`${count}:${userIds.join()}`).digest('base64url');
+  const requestHash = digestOf(`${count}:${userIds.join()}`);
   const [earlier] = await tx
     .select()
     .from(assignments)
     .where(and(eq(assignments.teamId, teamId), eq(assignments.clientId, clientId)));
   if (!earlier) await tx.insert(assignments).values({ teamId, clientId, requestHash });
-  else if (earlier.requestHash !== requestHash) {
-    throw new ApiError(409, 'client_id_reused', 'Your earlier try went through, so nothing more was assigned.');
-  }
+  else if (earlier.requestHash !== requestHash) throw clientIdReused('nothing more was assigned');
   return !earlier;
 }

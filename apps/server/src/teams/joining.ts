@@ -1,5 +1,5 @@
-import { MAX_TEAM_MEMBERS, MAX_TEAMS_PER_USER, type Team, type TeamRole } from '@shot-analysis/core';
-import { eq } from 'drizzle-orm';
+import { MAX_TEAM_MEMBERS, MAX_TEAMS_PER_USER, type NewTeam, type Team, type TeamRole } from '@shot-analysis/core';
+import { and, eq } from 'drizzle-orm';
 import { lockUser } from '../accounts/users.ts';
 import { ApiError } from '../http/api-error.ts';
 import { MINUTE } from '../platform/clock.ts';
@@ -10,18 +10,34 @@ import { actOnTeam, findMembership, type Member } from './access.ts';
 import { announceTeamChange } from './announce.ts';
 import { replaceJoinCode, unusedJoinCode } from './join-codes.ts';
 import { readTeam } from './read-teams.ts';
+import { clientIdReused, creationKeyOf } from './retries.ts';
 import { memberships, teams, type TeamRow } from './tables.ts';
 
 const GUESS_WINDOW = 15 * MINUTE;
 
-export function createTeam({ db, clock }: Services, userId: string, name: string): Promise<Team> {
+export function createTeam({ db, clock }: Services, userId: string, { name, clientId }: NewTeam): Promise<Team> {
+  const creationKey = creationKeyOf(userId, clientId);
   return transact(db, async (tx) => {
     await lockUser(tx, userId);
-    const values = { name, joinCode: await unusedJoinCode(tx), createdAt: clock.now() };
+    const earlier = creationKey && (await findCreatedTeam(tx, userId, creationKey));
+    if (earlier) {
+      if (earlier.name !== name) throw clientIdReused(`you already have this team, as “${earlier.name}”`);
+      return readTeam(tx, { teamId: earlier.id, userId });
+    }
+    const values = { name, creationKey, joinCode: await unusedJoinCode(tx), createdAt: clock.now() };
     const team = onlyRow(await tx.insert(teams).values(values).returning());
     await addMember(tx, team, userId, 'coach', team.createdAt);
     return readTeam(tx, { teamId: team.id, userId });
   });
+}
+
+async function findCreatedTeam(tx: Transaction, userId: string, creationKey: string) {
+  const [team] = await tx
+    .select({ id: teams.id, name: teams.name })
+    .from(memberships)
+    .innerJoin(teams, eq(teams.id, memberships.teamId))
+    .where(and(eq(memberships.userId, userId), eq(teams.creationKey, creationKey)));
+  return team;
 }
 
 export function joinTeam(services: Services, userId: string, code: string, ip: string): Promise<Team> {

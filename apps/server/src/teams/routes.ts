@@ -29,7 +29,7 @@ export const teamRoutes: Routes = (api, services) => {
   api.post(
     '/teams',
     { schema: { summary: 'Create a team and coach it', body: newTeamSchema, response } },
-    ({ user, body }) => createTeam(services, user.id, body.name),
+    ({ user, body }) => createTeam(services, user.id, body),
   );
 
   api.post(

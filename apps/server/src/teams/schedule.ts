@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import {
   newEventSchema,
   rsvpClosedReason,
@@ -6,19 +7,27 @@ import {
   type RsvpAnswer,
   type TeamEvent,
 } from '@shot-analysis/core';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import { ApiError, invalidField, notFound } from '../http/api-error.ts';
 import { onlyRow, type Transaction } from '../platform/database.ts';
 import type { Services } from '../platform/services.ts';
 import { actOnTeam, type Member } from './access.ts';
 import { announce } from './announce.ts';
 import { withAnswers } from './read-schedule.ts';
+import { clientIdReused, creationKeyOf } from './retries.ts';
 import { events, rsvps, type EventRow } from './tables.ts';
 
 export function createEvent({ db }: Services, coach: Member, event: NewEvent): Promise<TeamEvent> {
   const { teamId, userId: byUserId } = coach;
+  const values = { teamId, creationKey: creationKeyOf(byUserId, event.clientId), ...toColumns(event) };
   return actOnTeam(db, coach, 'coach', async (tx, membership) => {
-    const values = { teamId, ...toColumns(event) };
+    const earlier = values.creationKey && (await findEvent(tx, teamId, eq(events.creationKey, values.creationKey)));
+    if (earlier) {
+      if (!isDeepStrictEqual(earlier, { ...earlier, ...values })) {
+        throw clientIdReused('this event is already on the schedule. Change it there');
+      }
+      return onlyRow(await withAnswers(tx, membership, [earlier]));
+    }
     const created = onlyRow(await tx.insert(events).values(values).returning());
     await announce(tx, { kind: 'event.changed', teamId, title: created.title, change: 'created', byUserId });
     return onlyRow(await withAnswers(tx, membership, [created]));
@@ -57,11 +66,16 @@ export function answerEvent({ db, clock }: Services, member: Member, eventId: st
   });
 }
 
-async function requireEvent(tx: Transaction, teamId: string, eventId: string): Promise<EventRow> {
+async function findEvent(tx: Transaction, teamId: string, condition: SQL): Promise<EventRow | undefined> {
   const [event] = await tx
     .select()
     .from(events)
-    .where(and(eq(events.id, eventId), eq(events.teamId, teamId)));
+    .where(and(eq(events.teamId, teamId), condition));
+  return event;
+}
+
+async function requireEvent(tx: Transaction, teamId: string, eventId: string): Promise<EventRow> {
+  const event = await findEvent(tx, teamId, eq(events.id, eventId));
   if (!event) throw notFound('event');
   return event;
 }

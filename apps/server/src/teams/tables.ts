@@ -1,6 +1,17 @@
 import type { EventKind, RsvpAnswer, TeamRole } from '@shot-analysis/core';
 import { sql } from 'drizzle-orm';
-import { boolean, check, foreignKey, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  check,
+  foreignKey,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { ownerColumn } from '../accounts/tables.ts';
 import { instant } from '../platform/columns.ts';
 
@@ -14,6 +25,7 @@ export const teams = pgTable(
     analysisBalance: integer().notNull().default(0),
     /** The number of the latest chat message. */
     lastMessageSeq: integer().notNull().default(0),
+    creationKey: text(),
     createdAt: instant().notNull(),
   },
   (table) => [check('team_balance_not_negative', sql`${table.analysisBalance} >= 0`)],
@@ -68,10 +80,12 @@ export const events = pgTable(
     endsAt: instant().notNull(),
     location: text(),
     canceled: boolean().notNull().default(false),
+    creationKey: text(),
   },
   (table) => [
     index().on(table.teamId, table.startsAt, table.id),
     index().on(table.teamId, table.endsAt),
+    uniqueIndex('events_creation_key_index').on(table.teamId, table.creationKey),
     check('event_ends_after_start', sql`${table.endsAt} > ${table.startsAt}`),
   ],
 );

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { ErrorReply } from '../wire/envelope.ts';
-import { instantSchema, typedLine, typedText } from '../wire/fields.ts';
+import { clientIdSchema, instantSchema, typedText } from '../wire/fields.ts';
 import { teamParamsSchema } from './team.ts';
 
 export const MAX_MESSAGE_LENGTH = 2000;
@@ -9,8 +9,7 @@ export const outgoingMessageSchema = z.object(
   {
     teamId: z.guid('That team was not found.').toLowerCase(),
     text: typedText('A message', MAX_MESSAGE_LENGTH).refine((text) => text.trim() !== '', 'Type a message first.'),
-    /** A repeat with the same id is stored and broadcast only once. */
-    clientId: typedLine('The client id', 100),
+    clientId: clientIdSchema,
   },
   'Send a teamId, a text and a clientId.',
 );

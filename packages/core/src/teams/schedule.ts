@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { instantSchema, typedLine, typedText } from '../wire/fields.ts';
+import { clientIdSchema, instantSchema, typedLine, typedText } from '../wire/fields.ts';
 import { pageQuerySchema, pageSchema } from '../wire/envelope.ts';
 import { teamParamsSchema } from './team.ts';
 
@@ -21,10 +21,12 @@ const eventFieldsSchema = z.object({
   location: z.string().trim().pipe(typedText('The location', 120)).nullish(),
 });
 
-export const newEventSchema = eventFieldsSchema.refine(
-  ({ startsAt, endsAt }) => Date.parse(endsAt) > Date.parse(startsAt),
-  { path: ['endsAt'], error: 'The end must be after the start.' },
-);
+export const newEventSchema = eventFieldsSchema
+  .extend({ clientId: clientIdSchema.nullish() })
+  .refine(({ startsAt, endsAt }) => Date.parse(endsAt) > Date.parse(startsAt), {
+    path: ['endsAt'],
+    error: 'The end must be after the start.',
+  });
 export type NewEvent = z.infer<typeof newEventSchema>;
 
 export const eventChangeSchema = eventFieldsSchema.extend({ canceled: z.boolean() }).partial();

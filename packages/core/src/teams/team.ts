@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { instantSchema, typedLine } from '../wire/fields.ts';
+import { clientIdSchema, instantSchema, typedLine } from '../wire/fields.ts';
 
 export const MAX_TEAM_MEMBERS = 200;
 export const MAX_TEAMS_PER_USER = 100;
@@ -10,7 +10,8 @@ export type TeamRole = z.infer<typeof teamRoleSchema>;
 
 export const TEAM_ROLE_LABELS: Record<TeamRole, string> = { coach: 'Coach', player: 'Player' };
 
-export const newTeamSchema = z.object({ name: typedLine('The team name', 60) });
+export const newTeamSchema = z.object({ name: typedLine('The team name', 60), clientId: clientIdSchema.nullish() });
+export type NewTeam = z.infer<typeof newTeamSchema>;
 
 /** A team as one member sees it. The fields that only coaches may see are null for a player. */
 export const teamSchema = z.object({
@@ -48,8 +49,7 @@ export const assignmentSchema = z.object({
     .transform((ids) => [...new Set(ids)].sort()),
   /** For each of them. */
   count: z.int(COUNT_MESSAGE).min(1, COUNT_MESSAGE).max(MAX_ASSIGN_COUNT, COUNT_MESSAGE),
-  /** A repeat with the same id moves nothing. */
-  clientId: typedLine('The client id', 100).optional(),
+  clientId: clientIdSchema.nullish(),
 });
 export type Assignment = z.infer<typeof assignmentSchema>;
 

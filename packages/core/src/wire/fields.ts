@@ -26,3 +26,6 @@ export function typedText(label: string, maxLength: number) {
 export function typedLine(label: string, maxLength: number) {
   return z.string(`${label} is missing.`).trim().min(1, `${label} cannot be empty.`).pipe(typedText(label, maxLength));
 }
+
+/** Chosen by the client, one for each thing that it means to do, so that a retry is carried out only once. */
+export const clientIdSchema = typedLine('The client id', 100);
