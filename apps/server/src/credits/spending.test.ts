@@ -136,6 +136,16 @@ test('deleting an account gives the team back its grant and its unfinished analy
   expect(await balance()).toBe(10);
 });
 
+test('a team credit whose team is deleted during the analysis comes back as a token, once', async () => {
+  const { coach, player, team } = await grantedPlayer(3);
+  const [id] = await spendCredits(server, player);
+  await succeeded(coach.delete(`/teams/${team.id}`));
+  await Promise.all([fail(player, id!), fail(player, id!)]);
+  expect(await creditsOf(player)).toMatchObject({ tokenBalance: 1, grants: [] });
+  const [refund] = (await succeeded(player.get('/me/credits/history'))).items;
+  expect(refund).toMatchObject({ reason: 'refund', account: 'token', amount: 1, analysisId: id });
+});
+
 test('the history shows each movement to its owner alone, a page at a time, also for a deleted analysis', async () => {
   const { coach, player, team } = await grantedPlayer(1);
   await buyProduct(player, 'tokens_3');

@@ -46,11 +46,9 @@ export async function refundCredit(tx: Transaction, { analysisId, now }: { analy
   const { userId, teamId, weekStart, monthKey } = spend;
   const refund = { reason: 'refund', amount: 1, userId, analysisId } as const;
   if (weekStart && monthKey) return record(tx, now, { ...refund, account: 'plan', weekStart, monthKey });
-  if (!teamId) return record(tx, now, { ...refund, account: 'token' });
-
-  // A deleted team's credits went with it. The row is still written, so that the history says what happened.
-  if ((await lockTeamBalance(tx, teamId)) === undefined) {
-    return record(tx, now, { ...refund, account: 'team', teamId, amount: 0 });
+  // A failure always refunds, so the credit of a team that has been deleted comes back as a token.
+  if (!teamId || (await lockTeamBalance(tx, teamId)) === undefined) {
+    return record(tx, now, { ...refund, account: 'token' });
   }
   const stayed =
     (await lockGrants(tx, teamId, [userId])).length > 0 && !(await hasLeftSince(tx, spend, userId, teamId));

@@ -164,7 +164,10 @@ export class ModelUser {
       this.tokens++;
       return 'token';
     }
-    if (charge.stay.team.deleted) return 'a deleted team';
+    if (charge.stay.team.deleted) {
+      this.tokens++;
+      return 'a deleted team';
+    }
     if (this.stays.includes(charge.stay)) {
       charge.stay.grant++;
       return 'grant';
