@@ -35,11 +35,11 @@ export async function queueClip(user: ApiClient, clip?: string | Uint8Array): Pr
   return id;
 }
 
-export async function waitForOutcome(user: ApiClient, id: string): Promise<Analysis> {
+export async function waitForOutcome(user: ApiClient, id: string, pollMs = 50): Promise<Analysis> {
   for (let poll = 0; poll < 2000; poll++) {
     const analysis: Analysis = await succeeded(user.get(`/analyses/${id}`));
     if (!isRunning(analysis.status)) return analysis;
-    await sleep(50);
+    await sleep(pollMs);
   }
   throw new Error('The analysis is still running.');
 }
