@@ -1,20 +1,45 @@
-import { run } from 'graphile-worker';
+import { run, type Runner } from 'graphile-worker';
 import { analyzeShotJob } from '../analyses/analyze-shot-job.ts';
 import { SECOND } from '../platform/clock.ts';
 import { queueLogger, type JobPayloads } from '../platform/queue.ts';
+import { repeat } from '../platform/repeat.ts';
 import type { Services } from '../platform/services.ts';
 
 /** On shutdown a running analysis gets this long to finish before it is handed back to the queue. */
 const DRAIN_TIME = 60 * SECOND;
 
+/** Works through the queue until stopped, however often the database goes away. */
+export async function startWorker(services: Services) {
+  let runner: Runner | undefined;
+  async function ensureRunning(): Promise<void> {
+    if (runner) return;
+    runner = await startRunner(services);
+    const forget = () => (runner = undefined);
+    runner.promise.then(forget, forget);
+  }
+  await ensureRunning();
+  const stopRestarting = repeat('restarting the job queue', SECOND, services.log, ensureRunning);
+  return {
+    /** Never settles: the worker ends only when it is stopped. */
+    promise: new Promise<void>(() => {}),
+    async stop(): Promise<void> {
+      await stopRestarting();
+      // One that is already stopping by itself refuses the call.
+      await Promise.allSettled([runner?.stop(), runner?.promise]);
+    },
+  };
+}
+
 /** Takes one analysis at a time, since the engine spreads each over the cores itself. */
-export function startWorker(services: Services) {
+function startRunner(services: Services): Promise<Runner> {
   return run({
     pgPool: services.db.$client,
     logger: queueLogger(services.log),
     concurrency: 1,
     noHandleSignals: true,
     gracefulShutdownAbortTimeout: DRAIN_TIME,
+    // Without batching, a job's end that cannot be recorded is an unhandled rejection. With it, the runner stops.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     parsedCronItems: [],
     taskList: {
       analyze_shot: (payload, { abortSignal }) =>
