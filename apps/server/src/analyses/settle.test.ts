@@ -71,6 +71,16 @@ it("takes up a dead worker's analysis, and ignores that worker if it comes back"
   expect(await tokens()).toBe(0);
 });
 
+it("puts a dead worker's analysis back ahead of those that came later", async () => {
+  server.clock.set(new Date(Date.now() - MINUTE));
+  const id = await queueClip(user);
+  await claim(id).then(() => loseWorker(id));
+  const later = await queueClip(user);
+  await sweepAnalyses(server.services);
+  const line = sql`select key from graphile_worker.jobs where locked_at is null order by priority, run_at`;
+  expect((await server.services.db.execute(line)).rows).toEqual([{ key: id }, { key: later }]);
+});
+
 it('queues again when the worker died before claiming', async () => {
   await loseWorker(await queueClip(user));
   await sweepAnalyses(server.services);

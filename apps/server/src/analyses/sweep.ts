@@ -35,12 +35,12 @@ async function refundOverdue(services: Services): Promise<void> {
 function requeueUnattended({ db }: Services): Promise<void> {
   return transact(db, async (tx) => {
     const unattended = await tx
-      .select({ id: analyses.id })
+      .select({ id: analyses.id, queuedAt: analyses.queuedAt })
       .from(analyses)
       .where(and(isRunning, heartbeatHasStopped))
       .for('no key update', { skipLocked: true });
-    for (const { id } of unattended) {
-      await enqueue(tx, 'analyze_shot', { analysisId: id }, { key: id });
+    for (const { id, queuedAt } of unattended) {
+      await enqueue(tx, 'analyze_shot', { analysisId: id }, { key: id, waitingSince: queuedAt });
       // A long queue is looked at again in a while, not at every sweep.
       await tx
         .update(analyses)

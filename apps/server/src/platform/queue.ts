@@ -7,16 +7,19 @@ export interface JobPayloads {
   analyze_shot: { analysisId: string };
 }
 
-/** Adds a job in the caller's transaction. A waiting job with the same `key` keeps its place and is not doubled. */
+/**
+ * Adds a job in the caller's transaction, with the place in line of one added at `waitingSince`. A waiting job with the
+ * same `key` keeps its place and is not doubled.
+ */
 export async function enqueue<Name extends keyof JobPayloads>(
   db: Queryable,
   name: Name,
   payload: JobPayloads[Name],
-  { key, delaySec = 0 }: { key: string; delaySec?: number },
+  { key, delaySec = 0, waitingSince = null }: { key: string; delaySec?: number; waitingSince?: Date | null },
 ): Promise<void> {
   await db.execute(
     sql`select graphile_worker.add_job(${name}, ${JSON.stringify(payload)}::json,
-      run_at := now() + make_interval(secs => ${delaySec}),
+      run_at := least(now(), ${waitingSince}::timestamptz) + make_interval(secs => ${delaySec}),
       max_attempts := 1, job_key := ${key}, job_key_mode := 'preserve_run_at')`,
   );
 }
