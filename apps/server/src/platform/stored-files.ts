@@ -4,12 +4,13 @@
  */
 import { randomUUID } from 'node:crypto';
 import { inArray, lte, sql } from 'drizzle-orm';
-import { HOUR, shifted } from './clock.ts';
+import { HOUR, MINUTE, shifted } from './clock.ts';
 import { transact, type Queryable, type Transaction } from './database.ts';
 import type { Services } from './services.ts';
 import { looseFiles } from './tables.ts';
 
 const ADOPTION_WINDOW = HOUR;
+const RETRY_PAUSE = MINUTE;
 const REMOVAL_BATCH = 200;
 const AT_ONCE = new Date(0);
 
@@ -21,7 +22,13 @@ export async function storeFile({ db, storage, clock }: Services, localPath: str
   const name = randomUUID();
   const key = `${name.slice(0, 2)}/${name}.${extension}`;
   await db.insert(looseFiles).values({ key, removeAt: shifted(clock.now(), ADOPTION_WINDOW) });
-  await storage.put(key, localPath);
+  try {
+    await storage.put(key, localPath);
+  } catch (error) {
+    // A full disk cannot spare an hour for half a file. It stays listed, since a failed write may yet arrive.
+    await storage.remove(key).catch(() => {});
+    throw error;
+  }
   return key;
 }
 
@@ -40,7 +47,7 @@ export async function discardFiles(db: Queryable, keys: string[]): Promise<void>
   }
 }
 
-/** Never throws: what it cannot remove now stays listed for the next sweep. */
+/** Never throws: what it cannot remove now stays listed for a later sweep. */
 export async function removeLooseFiles({ db, storage, clock, log }: Services): Promise<void> {
   const removeBatch = async (tx: Transaction) => {
     const lock = await tx.execute(sql`select pg_try_advisory_xact_lock_shared(${FILE_REMOVAL_LOCK}) as taken`);
@@ -51,10 +58,23 @@ export async function removeLooseFiles({ db, storage, clock, log }: Services): P
       .where(lte(looseFiles.removeAt, clock.now()))
       .limit(REMOVAL_BATCH)
       .for('update', { skipLocked: true });
-    const keys = due.map((file) => file.key);
-    await Promise.all(keys.map((key) => storage.remove(key)));
-    await tx.delete(looseFiles).where(inArray(looseFiles.key, keys));
-    return keys.length;
+    const results = await Promise.allSettled(due.map(({ key }) => storage.remove(key)));
+    const whose = (status: PromiseSettledResult<void>['status']) =>
+      inArray(
+        looseFiles.key,
+        due.filter((_, index) => results[index]?.status === status).map(({ key }) => key),
+      );
+    await tx.delete(looseFiles).where(whose('fulfilled'));
+
+    // Put off, so that files which will not go cannot fill every batch and keep other deleted videos on the disk.
+    const failure = results.find((result) => result.status === 'rejected');
+    if (!failure) return due.length;
+    log.warn({ err: failure.reason }, 'could not remove a file');
+    await tx
+      .update(looseFiles)
+      .set({ removeAt: shifted(clock.now(), RETRY_PAUSE) })
+      .where(whose('rejected'));
+    return 0;
   };
   try {
     while ((await transact(db, removeBatch)) === REMOVAL_BATCH);
