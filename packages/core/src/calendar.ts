@@ -22,6 +22,8 @@ function dateFormatter(timeZone: string): Intl.DateTimeFormat {
 }
 
 export function isTimeZone(name: string): boolean {
+  // Another script's letter can have the same lower case as a Latin one, and would then pass as a zone already seen.
+  if (!/^[\w/+:-]+$/.test(name)) return false;
   try {
     dateFormatter(name);
     return true;
@@ -39,7 +41,8 @@ export function localDateAt(instant: Date, timeZone: string): LocalDate {
 
 /** The first moment of `date` in `timeZone`, also where daylight saving skips or repeats midnight. */
 export function startOfLocalDate(date: LocalDate, timeZone: string): Date {
-  const midnight = dayjs.tz(date, timeZone).valueOf();
+  // Day.js keeps a formatter for each spelling of a zone, for good.
+  const midnight = dayjs.tz(date, timeZone.toLowerCase()).valueOf();
   const hourEarlier = new Date(midnight - 3_600_000);
   return localDateAt(hourEarlier, timeZone) === date ? hourEarlier : new Date(midnight);
 }

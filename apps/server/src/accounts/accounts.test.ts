@@ -2,7 +2,9 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { apiClient, TEST_PASSWORD } from '../../test/api-client.ts';
 import { startTestServer, type TestServer } from '../../test/test-server.ts';
 import { DAY, MINUTE, SECOND } from '../platform/clock.ts';
-import { resetPassword } from './change-password.ts';
+import { changePassword, resetPassword } from './change-password.ts';
+import { registerDevice } from './devices.ts';
+import { findSignedIn } from './sessions.ts';
 import { devices, sessions } from './tables.ts';
 import { findUserByEmail } from './users.ts';
 
@@ -21,7 +23,9 @@ describe('signing up and in', () => {
     const me = (await meWith(accessToken)).body;
     expect(me).toMatchObject({ email: 'player.one@example.com', timezone: 'Asia/Tokyo', onboarded: false });
     expect(me).not.toHaveProperty('passwordHash');
-    expect((await findUserByEmail(server.services.db, me.email))?.passwordHash).toMatch(/^\$argon2id\$/);
+    expect((await findUserByEmail(server.services.db, me.email))?.passwordHash).toMatch(
+      /^\$argon2id\$v=19\$m=19456,t=2,/,
+    );
     expect((await signIn('PLAYER.ONE@example.com', 'café au lait'.normalize('NFD'))).status).toBe(200);
     expect((await server.guest.post('/auth/signup', body)).body).toMatchObject({ code: 'email_taken' });
   });
@@ -33,6 +37,11 @@ describe('signing up and in', () => {
     [{ email: 'a@example.com', password: TEST_PASSWORD, timezone: 'Mars/Olympus' }, 'timezone'],
   ])('names the field at fault in %j', async (body, field) => {
     expect(await server.guest.post('/auth/signup', body)).toMatchObject({ status: 400, body: { field } });
+  });
+
+  it('signs in a phone whose time zone the server does not know', async () => {
+    const { email, password } = await server.signUp();
+    expect((await server.guest.post('/auth/signin', { email, password, timezone: 'Mars/Olympus' })).status).toBe(200);
   });
 
   it('gives one answer for a wrong email and a wrong password', async () => {
@@ -96,6 +105,13 @@ describe('sessions', () => {
     expect(await server.services.db.$count(devices)).toBe(0);
     expect((await meWith(tablet.accessToken)).status).toBe(200);
   });
+
+  it('refuses a push token that arrives as its session ends', async () => {
+    const user = await server.signUp();
+    const { sessionId } = (await findSignedIn(server.services, await user.accessToken()))!;
+    await user.post('/auth/signout');
+    await expect(registerDevice(server.services, sessionId, { token: 'late' })).rejects.toMatchObject({ status: 401 });
+  });
 });
 
 describe('the account', () => {
@@ -124,6 +140,15 @@ describe('the account', () => {
     await Promise.all(Array.from({ length: 11 }, () => signIn(user.email, 'forgotten')));
     const password = await resetPassword(server.services.db, user.id);
     expect((await user.get('/me')).status).toBe(401);
+    expect((await signIn(user.email, password)).status).toBe(200);
+  });
+
+  it("does not let a change that was under way undo the operator's reset", async () => {
+    const user = await server.signUp();
+    const before = (await findUserByEmail(server.services.db, user.email))!;
+    const password = await resetPassword(server.services.db, user.id);
+    const change = { currentPassword: TEST_PASSWORD, newPassword: 'a new one' };
+    await expect(changePassword(server.services, before, change)).rejects.toMatchObject({ status: 401 });
     expect((await signIn(user.email, password)).status).toBe(200);
   });
 

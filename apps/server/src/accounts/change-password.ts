@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import type { PasswordChange, TokenPair } from '@shot-analysis/core';
 import { eq } from 'drizzle-orm';
-import { ApiError } from '../http/api-error.ts';
+import { ApiError, signedOut } from '../http/api-error.ts';
 import { MINUTE } from '../platform/clock.ts';
 import { transact, type Database, type Transaction } from '../platform/database.ts';
 import type { Services } from '../platform/services.ts';
@@ -9,6 +9,7 @@ import { throttleGuess } from '../platform/throttle.ts';
 import { hashPassword, passwordMatches } from './passwords.ts';
 import { endAllSessions, startSession } from './sessions.ts';
 import { users, type UserRow } from './tables.ts';
+import { lockUser } from './users.ts';
 
 /** Refuses with 403, because a 401 would make the app refresh its token and try again. */
 export function confirmPassword(services: Services, user: UserRow, password: string, field: string): Promise<void> {
@@ -24,6 +25,8 @@ export async function changePassword(services: Services, user: UserRow, change: 
   await confirmPassword(services, user, change.currentPassword, 'currentPassword');
   const passwordHash = await hashPassword(change.newPassword);
   return transact(services.db, async (tx) => {
+    // The old password may have been replaced while it was being checked, and must not undo that.
+    if ((await lockUser(tx, user.id)).passwordHash !== user.passwordHash) throw signedOut();
     await replacePassword(tx, user.id, passwordHash);
     return startSession(services, tx, user.id);
   });

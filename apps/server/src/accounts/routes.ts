@@ -5,6 +5,7 @@ import {
   profileChangeSchema,
   refreshTokenSchema,
   signInSchema,
+  signOutSchema,
   signUpSchema,
   tokenPairSchema,
   userSchema,
@@ -46,12 +47,12 @@ export const accountRoutes: Routes = (api, services) => {
     '/auth/signout',
     {
       ...PUBLIC,
-      schema: { summary: 'End the session that either token belongs to', body: refreshTokenSchema.partial().nullish() },
+      schema: { summary: 'End the session that either token belongs to', body: signOutSchema },
     },
     async (request, reply) => {
       const signedIn = await findSignedIn(services, bearerTokenOf(request) ?? '');
       if (signedIn) await endSession(services.db, signedIn.sessionId);
-      if (request.body?.refreshToken) await endSessionWithToken(services.db, request.body.refreshToken);
+      if (request.body.refreshToken) await endSessionWithToken(services.db, request.body.refreshToken);
       return reply.status(204).send();
     },
   );

@@ -11,14 +11,14 @@ import { findUserByEmail, lockUserIfPresent } from './users.ts';
 
 const GUESS_WINDOW = 15 * MINUTE;
 
-export async function signUp(services: Services, { email, password, timezone = 'UTC' }: SignUp, address: string) {
+export async function signUp(services: Services, { email, password, timezone }: SignUp, address: string) {
   // Roomy, because a whole club signs up from one gym's Wi-Fi.
   await countAttempt(services, { subject: `sign-up:${address}`, attempts: 300, windowMs: HOUR });
   const passwordHash = await hashPassword(password);
   return transact(services.db, async (tx) => {
     const [user] = await tx
       .insert(users)
-      .values({ email, passwordHash, timezone, createdAt: services.clock.now() })
+      .values({ email, passwordHash, timezone: timezone ?? 'UTC', createdAt: services.clock.now() })
       .onConflictDoNothing()
       .returning();
     if (!user) {

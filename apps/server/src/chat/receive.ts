@@ -1,7 +1,6 @@
 import { outgoingMessageSchema, type SendReceipt } from '@shot-analysis/core';
 import { findSignedIn } from '../accounts/sessions.ts';
-import { ApiError, invalidField, signedOut } from '../http/api-error.ts';
-import { onlyRow } from '../platform/database.ts';
+import { ApiError, parseInput, signedOut } from '../http/api-error.ts';
 import type { Services } from '../platform/services.ts';
 import { MESSAGES_PER_MINUTE, sendMessage } from './messages.ts';
 import type { CallerSocket } from './socket-types.ts';
@@ -25,12 +24,8 @@ async function receive(services: Services, accessToken: string, payload: unknown
   try {
     const signedIn = await findSignedIn(services, accessToken);
     if (!signedIn) throw signedOut();
-    const message = outgoingMessageSchema.safeParse(payload);
-    if (!message.success) {
-      const issue = onlyRow(message.error.issues);
-      throw invalidField(issue.path.join('.'), issue.message);
-    }
-    return { ok: true, stored: await sendMessage(services, signedIn.user.id, message.data) };
+    const message = parseInput(outgoingMessageSchema, payload);
+    return { ok: true, stored: await sendMessage(services, signedIn.user.id, message) };
   } catch (err) {
     if (err instanceof ApiError) return { ok: false, code: err.code, message: err.message };
     services.log.error({ err }, 'message.send failed');

@@ -1,3 +1,5 @@
+import type { z } from 'zod';
+
 /** A refusal that the client is meant to see. `details` join `{code, message}` in the reply. */
 export class ApiError extends Error {
   constructor(
@@ -17,6 +19,14 @@ export function notFound(what: string): ApiError {
 
 export function invalidField(field: string, message: string): ApiError {
   return new ApiError(400, 'invalid_request', message, { field });
+}
+
+/** Refuses the first field that breaks `schema`, for input that no route has checked. */
+export function parseInput<Input>(schema: z.ZodType<Input>, input: unknown): Input {
+  const parsed = schema.safeParse(input);
+  if (parsed.success) return parsed.data;
+  const { path = [], message = 'Check the request.' } = parsed.error.issues[0] ?? {};
+  throw invalidField(path.join('.'), message);
 }
 
 export function signedOut(): ApiError {

@@ -14,7 +14,8 @@ import { trainingRoutes } from '../training/routes.ts';
 import { teamRoutes } from '../teams/routes.ts';
 import { scheduleRoutes } from '../teams/schedule-routes.ts';
 import { addApiDocs } from './api-docs.ts';
-import { addErrorReplies } from './error-replies.ts';
+import { addErrorReplies, replyWithError } from './error-replies.ts';
+import { readBodiesAsJson } from './json-bodies.ts';
 import { requireSignIn } from './require-sign-in.ts';
 import type { Api, Routes } from './route-types.ts';
 import { statusRoutes } from './status-routes.ts';
@@ -41,11 +42,14 @@ export async function buildApi(services: Services, webRoot: string): Promise<Api
     requestTimeout: 15 * MINUTE,
     // A stalled upload gives up its connection.
     connectionTimeout: 2 * MINUTE,
+    frameworkErrors: replyWithError,
+    // A request that arrives on an open connection during shutdown is served, and its connection then closed.
+    return503OnClosing: false,
   }).withTypeProvider();
   api.setValidatorCompiler(validatorCompiler);
   api.setSerializerCompiler(serializerCompiler);
   addErrorReplies(api);
-  acceptEmptyJsonBodies(api);
+  readBodiesAsJson(api);
 
   await api.register(helmet, {
     contentSecurityPolicy: {
@@ -71,12 +75,4 @@ export async function buildApi(services: Services, webRoot: string): Promise<Api
     for (const addRoutes of SUBJECTS) await subjects.register(async (scope: Api) => addRoutes(scope, services));
   });
   return api;
-}
-
-/** Many clients name JSON on every call, also on one that has nothing to send. */
-function acceptEmptyJsonBodies(api: Api): void {
-  const parseJson = api.getDefaultJsonParser('error', 'error');
-  api.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {
-    void parseJson(request, body || '{}', done);
-  });
 }

@@ -1,6 +1,9 @@
 import type { Page } from '@shot-analysis/core';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { invalidField } from './api-error.ts';
+
+/** A time in a sort key: UTC, as `toPage` writes it, and in a year that PostgreSQL has. */
+export const timeInCursor = z.iso.datetime().refine((time) => time >= '0001');
 
 /** Makes a page from a query that asked for `limit + 1` rows. `positionOf` gives a row's sort key. */
 export function toPage<Row, Item>(

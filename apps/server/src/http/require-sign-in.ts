@@ -1,4 +1,4 @@
-import type { FastifyRequest } from 'fastify';
+import type { IncomingHttpHeaders } from 'node:http';
 import { findSignedIn } from '../accounts/sessions.ts';
 import type { UserRow } from '../accounts/tables.ts';
 import type { Services } from '../platform/services.ts';
@@ -18,7 +18,7 @@ declare module 'fastify' {
 
 export const PUBLIC = { config: { isPublic: true } };
 
-export function bearerTokenOf(request: FastifyRequest): string | undefined {
+export function bearerTokenOf(request: { headers: IncomingHttpHeaders }): string | undefined {
   return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
 }
 

@@ -1,14 +1,14 @@
-import { instantSchema, type SchedulePage, type ScheduleQuery, type TeamEvent } from '@shot-analysis/core';
+import type { SchedulePage, ScheduleQuery, TeamEvent } from '@shot-analysis/core';
 import { and, asc, desc, eq, gt, inArray, lte, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { users } from '../accounts/tables.ts';
-import { readCursor, toPage } from '../http/cursor.ts';
+import { readCursor, timeInCursor, toPage } from '../http/cursor.ts';
 import type { Queryable } from '../platform/database.ts';
 import type { Services } from '../platform/services.ts';
 import { requireMembership, type Member } from './access.ts';
 import { events, rsvps, type EventRow, type MembershipRow } from './tables.ts';
 
-const positionSchema = z.tuple([instantSchema, z.guid()]);
+const positionSchema = z.tuple([timeInCursor, z.guid()]);
 
 export async function readSchedule(
   { db, clock }: Services,

@@ -8,7 +8,7 @@ import {
   type TeamEvent,
 } from '@shot-analysis/core';
 import { and, eq, type SQL } from 'drizzle-orm';
-import { ApiError, invalidField, notFound } from '../http/api-error.ts';
+import { ApiError, notFound, parseInput } from '../http/api-error.ts';
 import { onlyRow, type Transaction } from '../platform/database.ts';
 import type { Services } from '../platform/services.ts';
 import { actOnTeam, type Member } from './access.ts';
@@ -39,13 +39,15 @@ export function changeEvent({ db }: Services, coach: Member, eventId: string, ch
   return actOnTeam(db, coach, 'coach', async (tx, membership) => {
     const before = await requireEvent(tx, teamId, eventId);
     const times = { startsAt: before.startsAt.toISOString(), endsAt: before.endsAt.toISOString() };
-    const merged = newEventSchema.safeParse({ ...before, ...times, ...change });
-    if (!merged.success) throw invalidField('endsAt', onlyRow(merged.error.issues).message);
+    const merged = parseInput(newEventSchema, { ...before, ...times, ...change });
 
-    const values = { ...toColumns(merged.data), canceled: change.canceled };
+    const values = { ...toColumns(merged), canceled: change.canceled };
     const after = onlyRow(await tx.update(events).set(values).where(eq(events.id, eventId)).returning());
     const what = after.canceled && !before.canceled ? 'canceled' : 'edited';
-    await announce(tx, { kind: 'event.changed', teamId, title: after.title, change: what, byUserId });
+    // A retry tells the team nothing a second time.
+    if (!isDeepStrictEqual(before, after)) {
+      await announce(tx, { kind: 'event.changed', teamId, title: after.title, change: what, byUserId });
+    }
     return onlyRow(await withAnswers(tx, membership, [after]));
   });
 }

@@ -1,11 +1,11 @@
-import { instantSchema, localDateSchema, type Page, type TrainingEntry, type TrainingQuery } from '@shot-analysis/core';
+import { localDateSchema, type Page, type TrainingEntry, type TrainingQuery } from '@shot-analysis/core';
 import { and, desc, eq, gte, lte, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { readCursor, toPage } from '../http/cursor.ts';
+import { readCursor, timeInCursor, toPage } from '../http/cursor.ts';
 import type { Services } from '../platform/services.ts';
 import { trainingEntries, type TrainingEntryRow } from './tables.ts';
 
-const positionSchema = z.tuple([localDateSchema, instantSchema.refine((at) => at >= '1970'), z.guid()]);
+const positionSchema = z.tuple([localDateSchema, timeInCursor, z.guid()]);
 
 export function toEntry({ id, userId, type, minutes, date, notes, ...row }: TrainingEntryRow): TrainingEntry {
   const times = { createdAt: row.createdAt.toISOString(), editedAt: row.editedAt.toISOString() };
@@ -28,7 +28,7 @@ export async function listEntries(
         eq(trainingEntries.userId, userId),
         from ? gte(date, from) : undefined,
         to ? lte(date, to) : undefined,
-        last && sql`(${date}, ${createdAt}, ${id}) < (${last[0]}, ${new Date(last[1])}, ${last[2]})`,
+        last && sql`(${date}, ${createdAt}, ${id}) < (${last[0]}, ${last[1]}, ${last[2]})`,
       ),
     )
     .orderBy(desc(date), desc(createdAt), desc(id))

@@ -68,6 +68,11 @@ describe('saving an entry', () => {
     expect((await add({ date: '2027-01-07' })).status).toBe(200);
   });
 
+  it("judges by the user's zone when the server does not know the device's", async () => {
+    expect((await add({ timezone: 'Mars/Olympus' })).status).toBe(200);
+    expect((await add({ date: '2027-01-07', timezone: 'Mars/Olympus' })).body.field).toBe('date');
+  });
+
   it('keeps the later edit in either order, and the first of two at the same moment', async () => {
     await put({ minutes: 10, editedAt: '0001-01-01T00:00:00Z' });
     await put({ minutes: 20, editedAt: '2027-01-06T11:00:00Z' });

@@ -1,10 +1,12 @@
 import { z } from 'zod';
-import { timeZoneSchema, typedLine } from '../wire/fields.ts';
+import { opaqueId, timeZoneHintSchema, timeZoneSchema } from '../wire/fields.ts';
 
 const EMAIL_MESSAGE = 'Give an email address like name@example.com.';
 
 export const emailSchema = z
   .string(EMAIL_MESSAGE)
+  // Copying an address from a contact card brings invisible marks along.
+  .overwrite((typed) => typed.replace(/\p{Cf}/gu, ''))
   .trim()
   .toLowerCase()
   .normalize('NFC')
@@ -23,18 +25,19 @@ const givenPasswordSchema = z.string('Enter your password.').min(1, 'Enter your 
 export const signUpSchema = z.object({
   email: emailSchema,
   password: newPasswordSchema,
-  timezone: timeZoneSchema.optional(),
+  timezone: timeZoneSchema.nullish(),
 });
 export type SignUp = z.infer<typeof signUpSchema>;
 
-export const signInSchema = signUpSchema.extend({ password: givenPasswordSchema });
+export const signInSchema = signUpSchema.extend({ password: givenPasswordSchema, timezone: timeZoneHintSchema });
 export type SignIn = z.infer<typeof signInSchema>;
 
 export const tokenPairSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
 export type TokenPair = z.infer<typeof tokenPairSchema>;
 
-/** The body of both refresh and sign-out. */
 export const refreshTokenSchema = z.object({ refreshToken: z.string().min(1).max(200) });
+
+export const signOutSchema = z.object({ refreshToken: refreshTokenSchema.shape.refreshToken.nullish() });
 
 export const passwordChangeSchema = z.object({ currentPassword: givenPasswordSchema, newPassword: newPasswordSchema });
 export type PasswordChange = z.infer<typeof passwordChangeSchema>;
@@ -42,8 +45,8 @@ export type PasswordChange = z.infer<typeof passwordChangeSchema>;
 export const accountDeletionSchema = z.object({ password: givenPasswordSchema });
 
 export const deviceSchema = z.object({
-  token: typedLine('The device token', 500),
-  platform: z.enum(['ios', 'android', 'web']).optional(),
+  token: opaqueId('The device token', 500),
+  platform: z.enum(['ios', 'android', 'web'], 'Choose ios, android or web.').nullish(),
 });
 export type Device = z.infer<typeof deviceSchema>;
 

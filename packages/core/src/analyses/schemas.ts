@@ -16,7 +16,7 @@ export function isRunning(status: AnalysisStatus): boolean {
 
 /** In the order in which they are spent when the player does not choose. */
 export const CREDIT_SOURCES = ['plan', 'team', 'token'] as const;
-export const creditSourceSchema = z.enum(CREDIT_SOURCES);
+export const creditSourceSchema = z.enum(CREDIT_SOURCES, 'Choose plan, team or token.');
 export type CreditSource = z.infer<typeof creditSourceSchema>;
 
 export const newAnalysisSchema = z.object({
@@ -33,8 +33,8 @@ export const uploadProgressSchema = z.object({ offset: z.int() });
 export type UploadProgress = z.infer<typeof uploadProgressSchema>;
 
 export const confirmAnalysisSchema = z.object({
-  creditSource: creditSourceSchema.optional(),
-  teamId: z.guid().optional(),
+  creditSource: creditSourceSchema.nullish(),
+  teamId: z.guid('Choose one of your teams.').nullish(),
 });
 export type ConfirmAnalysis = z.infer<typeof confirmAnalysisSchema>;
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { analysisStatusSchema } from '../analyses/schemas.ts';
-import { instantSchema, typedLine, typedText } from '../wire/fields.ts';
+import { instantSchema, opaqueId, typedText } from '../wire/fields.ts';
 import { PAID_PLANS, paidPlanSchema, productIdSchema, productKindSchema } from './catalogue.ts';
 
 export const planStatusSchema = z.enum(['active', 'grace', 'expired']);
@@ -41,11 +41,11 @@ export type Credits = z.infer<typeof creditsSchema>;
 
 export const purchaseReportSchema = z.object({
   productId: productIdSchema,
-  storeTransactionId: typedLine('The transaction id', 500),
+  storeTransactionId: opaqueId('The transaction id', 500),
   /** The team that a team pack is for. */
   teamId: z.guid('Choose the team that this pack is for.').nullish(),
   /** The store's proof, which only the server's receipt verifier reads. */
-  receipt: typedText('The receipt', 30_000).optional(),
+  receipt: typedText('The receipt', 30_000).nullish(),
 });
 export type PurchaseReport = z.infer<typeof purchaseReportSchema>;
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { ErrorReply } from '../wire/envelope.ts';
-import { clientIdSchema, instantSchema, typedText } from '../wire/fields.ts';
+import { clientIdSchema, instantSchema, isBlank, typedText } from '../wire/fields.ts';
 import { teamParamsSchema } from './team.ts';
 
 export const MAX_MESSAGE_LENGTH = 2000;
@@ -8,7 +8,7 @@ export const MAX_MESSAGE_LENGTH = 2000;
 export const outgoingMessageSchema = z.object(
   {
     teamId: z.guid('That team was not found.').toLowerCase(),
-    text: typedText('A message', MAX_MESSAGE_LENGTH).refine((text) => text.trim() !== '', 'Type a message first.'),
+    text: typedText('A message', MAX_MESSAGE_LENGTH).refine((text) => !isBlank(text), 'Type a message first.'),
     clientId: clientIdSchema,
   },
   'Send a teamId, a text and a clientId.',

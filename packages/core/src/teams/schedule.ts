@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { clientIdSchema, instantSchema, typedLine, typedText } from '../wire/fields.ts';
+import { clientIdSchema, instantSchema, typedLine, typedLineOrEmpty } from '../wire/fields.ts';
 import { pageQuerySchema, pageSchema } from '../wire/envelope.ts';
 import { teamParamsSchema } from './team.ts';
 
@@ -18,7 +18,7 @@ const eventFieldsSchema = z.object({
   kind: z.enum(EVENT_KINDS, 'Choose practice, game or other.'),
   startsAt: eventTimeSchema,
   endsAt: eventTimeSchema,
-  location: z.string().trim().pipe(typedText('The location', 120)).nullish(),
+  location: typedLineOrEmpty('The location', 120).nullish(),
 });
 
 export const newEventSchema = eventFieldsSchema

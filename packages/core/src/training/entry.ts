@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { LocalDate } from '../calendar.ts';
 import { pageQuerySchema } from '../wire/envelope.ts';
-import { instantSchema, localDateSchema, timeZoneSchema, typedText } from '../wire/fields.ts';
+import { instantSchema, localDateSchema, timeZoneHintSchema, typedText } from '../wire/fields.ts';
 import { minutesSchema, typedMinutesSchema } from './typed-minutes.ts';
 
 export const TRAINING_TYPES = ['form_work', 'basketball_time'] as const;
@@ -40,7 +40,7 @@ export const trainingWriteSchema = trainingFieldsSchema.extend({
   /** The later edit wins. A time in the future counts as the server's now. */
   editedAt: instantSchema,
   /** Where the entry was written, which may be a day ahead of the zone in the user's profile. */
-  timezone: timeZoneSchema.optional(),
+  timezone: timeZoneHintSchema,
 });
 export type TrainingWrite = z.output<typeof trainingWriteSchema>;
 

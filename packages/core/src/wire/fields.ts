@@ -9,23 +9,56 @@ export const localDateSchema = z.iso
   .date('Give a date like 2027-01-31.')
   .refine((date) => date >= '1900', 'Give a date after 1900.');
 
-export const timeZoneSchema = z.string().max(64).refine(isTimeZone, 'Give a time zone like America/Chicago.');
+const TIME_ZONE_MESSAGE = 'Give a time zone like America/Chicago.';
+
+export const timeZoneSchema = z
+  .string(TIME_ZONE_MESSAGE)
+  .trim()
+  .max(64, TIME_ZONE_MESSAGE)
+  .refine(isTimeZone, TIME_ZONE_MESSAGE);
+
+/** For a call that can do without the zone, so that a phone which knows a newer one than the server is not refused. */
+export const timeZoneHintSchema = timeZoneSchema.optional().catch(undefined).optional();
 
 // PostgreSQL cannot store NUL, and half a surrogate pair would come back as another character.
 const UNSTORABLE = /[\0\p{Surrogate}]/u;
+const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}]/u;
+/** These come along when a name is pasted, and turn the words around it back to front. */
+const DIRECTION_CONTROLS = /[\u202a-\u202e\u2066-\u2069]/g;
+const LINE_BREAKS_AND_TABS = /[\t-\r\u0085\u2028\u2029]+/g;
+
+export function isBlank(text: string): boolean {
+  return !VISIBLE.test(text);
+}
+
+function textNamed(label: string) {
+  return z.string({ error: ({ input }) => `${label} ${input === undefined ? 'is missing' : 'must be text'}.` });
+}
 
 /** Free text that is stored and returned exactly as typed. `label` opens the error messages. */
 export function typedText(label: string, maxLength: number) {
-  return z
-    .string(`${label} is missing.`)
+  return textNamed(label)
     .max(maxLength, `${label} can have at most ${maxLength} characters.`)
-    .refine((text) => !UNSTORABLE.test(text), `${label} has a character that cannot be saved.`);
+    .refine((text) => !UNSTORABLE.test(text), `${label} cannot hold one of those characters.`);
 }
 
-/** A required name or title, without the spaces around it. */
+/** Text on one line, without the spaces around it. It is empty when nothing in it can be seen. */
+export function typedLineOrEmpty(label: string, maxLength: number) {
+  const tidy = (text: string) => text.replace(DIRECTION_CONTROLS, '').replace(LINE_BREAKS_AND_TABS, ' ').trim();
+  return textNamed(label)
+    .overwrite((text) => (isBlank(tidy(text)) ? '' : tidy(text)))
+    .pipe(typedText(label, maxLength));
+}
+
+/** A required name or title. */
 export function typedLine(label: string, maxLength: number) {
-  return z.string(`${label} is missing.`).trim().min(1, `${label} cannot be empty.`).pipe(typedText(label, maxLength));
+  return typedLineOrEmpty(label, maxLength).refine((line) => line !== '', `${label} cannot be empty.`);
+}
+
+/** An id that a program chose. Only the spaces around it are dropped. */
+export function opaqueId(label: string, maxLength: number) {
+  return textNamed(label).trim().min(1, `${label} cannot be empty.`).pipe(typedText(label, maxLength));
 }
 
 /** Chosen by the client, one for each thing that it means to do, so that a retry is carried out only once. */
-export const clientIdSchema = typedLine('The client id', 100);
+export const clientIdSchema = opaqueId('The client id', 100);
