@@ -2,6 +2,7 @@ import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { eq } from 'drizzle-orm';
+import { io } from 'socket.io-client';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { succeeded } from '../../test/api-client.ts';
 import { createTeam, joinTeam, openSocket, practice } from '../../test/teams.ts';
@@ -69,7 +70,7 @@ describe('messages', () => {
   test('any text of up to 2,000 characters arrives as typed, and anything else is refused', async () => {
     const { team, coach, player } = await createTeam(server);
     const [sender, listener] = [await connect(coach), await connect(player, otherServer)];
-    for (const text of ['', ' \n', 'x'.repeat(2001), 'nul\0', 7 as never]) {
+    for (const text of ['', ' \n', '\u200b', 'x'.repeat(2001), 'nul\0', 7 as never]) {
       expect(await sender.say(team.id, text)).toMatchObject({ ok: false, code: 'invalid_request' });
     }
     sender.emit('message.send');
@@ -103,9 +104,9 @@ describe('messages', () => {
     const socket = await connect(player, otherServer);
     const event = await succeeded(coach.post(`${path}/events`, practice(server)));
     await coach.put(`${path}/events/${event.id}/rsvp`, { answer: 'going' });
-    await coach.patch(`${path}/events/${event.id}`, { canceled: true });
+    for (const canceled of [true, true, false]) await coach.patch(`${path}/events/${event.id}`, { canceled });
     await soon(() =>
-      expect(socket.heard('event.changed').map(({ change }) => change)).toEqual(['created', 'canceled']),
+      expect(socket.heard('event.changed').map(({ change }) => change)).toEqual(['created', 'canceled', 'edited']),
     );
     expect(socket.heard('rsvp.changed')).toEqual([{ teamId: team.id }]);
 
@@ -116,6 +117,25 @@ describe('messages', () => {
 });
 
 describe('sockets', () => {
+  test.each([
+    ['its defaults', (token: string) => ({ auth: { token } })],
+    [
+      'polling and a header',
+      (token: string) => ({ upgrade: false, extraHeaders: { Authorization: `Bearer ${token}` } }),
+    ],
+  ])('serve a client with %s, and tell it to come back when the server stops', async (_, optionsFor) => {
+    const stopping = await startTestServer({ env: { DATABASE_URL: server.services.databaseUrl } });
+    const { team, coach } = await createTeam(server, 0);
+    const socket = io(stopping.url, optionsFor(await coach.accessToken()));
+    onTestFinished(() => void socket.close());
+    const heard = new Promise((resolve) => socket.once('message.new', resolve));
+    socket.emit('message.send', { teamId: team.id, text: 'Hello', clientId: '1' });
+    expect(await heard).toMatchObject({ text: 'Hello' });
+
+    await stopping.stop();
+    await soon(() => expect(socket).toMatchObject({ connected: false, active: true }));
+  });
+
   test('close on every server when their session ends, and only then', async () => {
     const { coach, player } = await createTeam(server);
     const [bystander, ...sockets] = [await connect(coach), await connect(player), await connect(player, otherServer)];

@@ -1,6 +1,8 @@
+import type { Duplex } from 'node:stream';
 import { Server } from 'socket.io';
 import { findSignedIn } from '../accounts/sessions.ts';
 import { signedOut } from '../http/api-error.ts';
+import { bearerTokenOf } from '../http/require-sign-in.ts';
 import type { Api } from '../http/route-types.ts';
 import { SECOND } from '../platform/clock.ts';
 import { repeat } from '../platform/repeat.ts';
@@ -23,19 +25,27 @@ export function attachSocketServer(api: Api, services: Services): void {
   });
   const io: SocketServer = new Server(api.server, {
     adapter: link.adapter,
-    transports: ['websocket'],
+    // A client with socket.io's defaults starts by polling. Any origin is safe because nothing rides on cookies.
+    cors: { origin: '*' },
     serveClient: false,
     maxHttpBufferSize: 64 * 1024,
   });
 
+  const webSockets = new Set<Duplex>();
+  api.server.on('upgrade', (_, connection) => {
+    webSockets.add(connection);
+    connection.once('close', () => webSockets.delete(connection));
+  });
+
   /** Unlike a disconnection, a cut tells the client to come back, and waits for no reply from a phone that has gone. */
   function cutSockets() {
-    for (const socket of io.sockets.sockets.values()) socket.request.socket.destroy();
+    for (const socket of io.sockets.sockets.values()) socket.conn.close(true);
+    for (const connection of webSockets) connection.destroy();
   }
 
   async function admit(socket: CallerSocket, next: (refusal?: Error) => void) {
     const { token } = socket.handshake.auth;
-    const accessToken = typeof token === 'string' ? token : '';
+    const accessToken = typeof token === 'string' ? token : (bearerTokenOf(socket.handshake) ?? '');
     const signedIn = await findSignedIn(services, accessToken);
     if (!signedIn) {
       const { code, message } = signedOut();
