@@ -1,6 +1,6 @@
-import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { delimiter, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { CRITERIA, CRITERION_LABELS } from '@shot-analysis/core';
 import { execa } from 'execa';
@@ -58,6 +58,12 @@ it('does not blame the clip for a missing ffmpeg', async () => {
     errorCode: 'internal_error',
     message: expect.stringContaining('ffprobe'),
   });
+});
+
+it('does not blame the clip when a stop signal ends ffmpeg', async () => {
+  writeFileSync(join(folder, 'ffmpeg'), '#!/bin/sh\nexit 255\n', { mode: 0o755 });
+  const { stdout } = await analyze(['--json', SAMPLE], { PATH: `${folder}${delimiter}${process.env.PATH}` });
+  expect(JSON.parse(stdout)).toMatchObject({ errorCode: 'internal_error' });
 });
 
 it('refuses an age that is not a whole number', async () => {

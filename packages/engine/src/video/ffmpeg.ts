@@ -2,7 +2,11 @@ import { resolve } from 'node:path';
 import { execa, ExecaError, type Options } from 'execa';
 
 const DEFAULT_TIME_LIMIT_MS = 120_000;
-export const FFMPEG_FLAGS = ['-v', 'error', '-nostdin'];
+/** How ffmpeg exits when a Ctrl-C or a service's stop reaches it too, which says nothing about the input. */
+const INTERRUPTED = 255;
+/** A file of a few kilobytes can claim millions of frames, and ffmpeg would build gigabytes of index for them. */
+const largestAllocation = (megabytes: number) => ['-max_alloc', String(megabytes * 2 ** 20)];
+export const FFMPEG_FLAGS = ['-v', 'error', '-nostdin', ...largestAllocation(256)];
 
 export interface RunLimits {
   timeoutMs?: number;
@@ -19,7 +23,8 @@ export class FfmpegRefusal extends Error {
  * ffmpeg open other files and addresses; without `file:`, so would an odd file name.
  */
 export function safeInputArgs(path: string): string[] {
-  return ['-protocol_whitelist', 'file', '-format_whitelist', 'mov,matroska', '-i', `file:${resolve(path)}`];
+  const allowed = ['-protocol_whitelist', 'file', '-format_whitelist', 'mov,matroska', '-max_streams', '32'];
+  return [...allowed, '-i', `file:${resolve(path)}`];
 }
 
 export function processLimits({ timeoutMs = DEFAULT_TIME_LIMIT_MS, signal }: RunLimits) {
@@ -29,7 +34,7 @@ export function processLimits({ timeoutMs = DEFAULT_TIME_LIMIT_MS, signal }: Run
 /** What to throw for a failed run: the abort's own reason, a refusal of the input, or our fault as it came. */
 export function explainFailure(error: unknown, { signal }: RunLimits): unknown {
   if (signal?.aborted) return signal.reason;
-  const refused = error instanceof ExecaError && error.exitCode !== undefined;
+  const refused = error instanceof ExecaError && error.exitCode !== undefined && error.exitCode !== INTERRUPTED;
   return refused ? new FfmpegRefusal(String(error.stderr).slice(-2000), { cause: error }) : error;
 }
 
@@ -48,5 +53,5 @@ export function runFfmpeg(args: string[], limits: RunLimits = {}) {
 }
 
 export function runFfprobe(args: string[], limits: RunLimits = {}) {
-  return run('ffprobe', ['-v', 'error', ...args], limits);
+  return run('ffprobe', ['-v', 'error', ...largestAllocation(32), ...args], limits);
 }
