@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { chmodSync, existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { afterAll, expect, it } from 'vitest';
@@ -6,14 +6,16 @@ import { queueClip, waitForOutcome } from '../../test/analyses.ts';
 import { apiClient, signUpThrough } from '../../test/api-client.ts';
 import { eventually, runCommand, startServe, tempFolder } from '../../test/processes.ts';
 
-const dataDir = tempFolder();
-const env = { DATA_DIR: dataDir.path };
-const pidFile = join(dataDir.path, 'postgres/data/postmaster.pid');
+const parent = tempFolder();
+const env = { DATA_DIR: join(parent.path, `the club's "$data"`) };
+const pidFile = join(env.DATA_DIR, 'postgres/data/postmaster.pid');
+// Under root, PostgreSQL's user has to pass through.
+chmodSync(parent.path, 0o711);
 let server: Awaited<ReturnType<typeof startServe>> | undefined;
 
 afterAll(async () => {
   await server?.stop();
-  dataDir.remove();
+  parent.remove();
 });
 
 it('serves from an empty folder, and keeps everything through kill -9 of itself and of PostgreSQL', async () => {
@@ -36,8 +38,9 @@ it('serves from an empty folder, and keeps everything through kill -9 of itself 
   server.child.kill('SIGKILL');
   // This also waits for the worker, which shares the output and must not outlive its parent.
   expect((await server.child).stdout).toContain(`Shot Analysis is ready: ${server.url}/app/`);
-  server = await startServe({ ...env, PORT, WORKERS: '0' });
-  expect((await user.get(`/analyses/${analysis.id}`)).body.overallScore).toBe(analysis.overallScore);
+  server = await startServe({ ...env, PORT, WORKERS: '0', LOG_LEVEL: 'debug' });
+  const { overallScore, videoUrl } = (await user.get(`/analyses/${analysis.id}`)).body;
+  expect([overallScore, (await user.get(videoUrl)).status]).toEqual([analysis.overallScore, 200]);
   expect((await user.get('/info')).body.purchases).toBe('unavailable');
 
   const reset = await runCommand(['reset-password', ` ${user.email.toUpperCase()}`], env);
@@ -45,9 +48,13 @@ it('serves from an empty folder, and keeps everything through kill -9 of itself 
   expect((await user.get('/me')).status).toBe(401);
   expect((await apiClient(server.url).post('/auth/signin', { email: user.email, password })).status).toBe(200);
 
-  const { exitCode, stdout } = await server.stop();
+  const { exitCode, stdout, all } = await server.stop();
   expect(exitCode).toBe(0);
   expect(stdout.split('\n').map((line) => JSON.parse(line).level)).toContain(30);
+  const databasePassword = await readFile(join(env.DATA_DIR, 'postgres/password'), 'utf8');
+  for (const secret of [databasePassword, password, user.email, await user.accessToken(), videoUrl.split('?')[1]]) {
+    expect(all).not.toContain(secret);
+  }
   expect(existsSync(pidFile)).toBe(false);
 }, 240_000);
 

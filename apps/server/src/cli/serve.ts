@@ -43,6 +43,8 @@ export const serveCommand = new Command('serve')
         const stops = [startHousekeeping(services), startWorkerProcesses(services)];
         if (local) console.log(welcome(services.config, port));
         await stopped;
+        if (local) console.log('\nStopping…');
+        services.log.info('server stopping');
         await Promise.all([drain(api), ...stops.map((stop) => stop())]);
       } finally {
         await api.close();
@@ -53,7 +55,7 @@ export const serveCommand = new Command('serve')
 async function listen(api: Api, { host, port }: Config): Promise<number> {
   await api.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
     if (!error.syscall) throw error;
-    const cause = error.code === 'EADDRINUSE' ? 'it is in use' : error.message;
+    const cause = error.code === 'EADDRINUSE' ? 'it is in use, perhaps by an earlier start' : error.message;
     throw new OperatorError(`Cannot listen on ${host} port ${port}: ${cause}. Set another PORT or HOST.`);
   });
   return (api.server.address() as AddressInfo).port;

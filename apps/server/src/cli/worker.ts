@@ -3,7 +3,6 @@ import { warmUpEngine } from '@shot-analysis/engine';
 import { Command } from 'commander';
 import { startHousekeeping } from '../background/housekeeping.ts';
 import { startWorker } from '../background/worker.ts';
-import { OperatorError } from '../platform/operator-error.ts';
 import { checkFfmpeg } from './check-ffmpeg.ts';
 import { stopSignal } from './stop-signal.ts';
 import { withServices } from './with-services.ts';
@@ -12,7 +11,7 @@ import { withServices } from './with-services.ts';
 const WORKER_NICENESS = 5;
 
 export const workerCommand = new Command('worker').description('score queued clips, one at a time').action(async () => {
-  const stopped = stopSignal().then(() => 'asked' as const);
+  const stopped = stopSignal();
   setPriority(Math.max(getPriority(), WORKER_NICENESS));
   await withServices(async (services) => {
     await Promise.all([checkFfmpeg(services.log), warmUpEngine()]);
@@ -20,8 +19,8 @@ export const workerCommand = new Command('worker').description('score queued cli
     const stopHousekeeping = startHousekeeping(services);
     services.log.info('worker ready');
 
-    const wasAsked = (await Promise.race([stopped, worker.promise.catch(() => undefined)])) === 'asked';
-    await Promise.all([stopHousekeeping(), wasAsked && worker.stop()]);
-    if (!wasAsked) throw new OperatorError('The job queue stopped. Start the worker again.');
+    await stopped;
+    services.log.info('worker stopping');
+    await Promise.all([stopHousekeeping(), worker.stop()]);
   });
 });

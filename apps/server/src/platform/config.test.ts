@@ -19,6 +19,7 @@ it.each([
   ['PORT', '70000'],
   ['WORKERS', '1.5'],
   ['DATABASE_URL', 'mysql://localhost/shots'],
+  ['DATABASE_URL', 'postgres://club:pass/word@localhost/shots'],
   ['TEST_PURCHASES', 'maybe'],
   ['CONTACT_EMAIL', 'the coach'],
   ['TRUSTED_PROXIES', 'true'],

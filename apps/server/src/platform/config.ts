@@ -13,6 +13,9 @@ function wholeNumber(min: number, max: number) {
   return z.coerce.number(message).int(message).min(min, message).max(max, message);
 }
 
+/** The driver also takes an empty host, for a Unix socket. */
+const isPostgresUrl = (url: string) => /^postgres(ql)?:\/\//.test(url) && URL.canParse(url.replace('@/', '@socket/'));
+
 const switchedOn = z.stringbool('must be true or false').default(false);
 
 const settingsSchema = z.object({
@@ -21,7 +24,7 @@ const settingsSchema = z.object({
   DATA_DIR: z.string().default(defaultDataDir),
   DATABASE_URL: z
     .string()
-    .regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host/database')
+    .refine(isPostgresUrl, 'must look like postgres://user:password@host/database, with the password percent-encoded')
     .optional(),
   S3_BUCKET: z.string().optional(),
   S3_ENDPOINT: z.url({ protocol: /^https?$/, error: 'must look like https://s3.example.com' }).optional(),
@@ -53,9 +56,8 @@ export function readConfig(environment: Record<string, string | undefined>) {
   const given = Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]);
   const parsed = settingsSchema.safeParse(Object.fromEntries(given));
   if (!parsed.success) {
-    throw new OperatorError(
-      parsed.error.issues.map((issue) => `${String(issue.path[0])} ${issue.message}.`).join('\n'),
-    );
+    const problems = new Set(parsed.error.issues.map((issue) => `${String(issue.path[0])} ${issue.message}.`));
+    throw new OperatorError([...problems].join('\n'));
   }
   const settings = parsed.data;
   return {

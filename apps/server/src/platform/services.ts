@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { mkdir } from 'node:fs/promises';
+import { access, constants, mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { eq } from 'drizzle-orm';
 import { systemClock, type Clock } from './clock.ts';
@@ -30,9 +30,11 @@ export async function openServices(
   config: Config,
   { clock = systemClock, log = createLog(config.logLevel) }: { clock?: Clock; log?: Log } = {},
 ): Promise<Services> {
-  await mkdir(config.dataDir, { recursive: true }).catch((error: Error) => {
-    throw new OperatorError(`DATA_DIR cannot be created: ${error.message}`);
-  });
+  await mkdir(config.dataDir, { recursive: true })
+    .then(() => access(config.dataDir, constants.W_OK))
+    .catch((error: Error) => {
+      throw new OperatorError(`DATA_DIR must be a folder that this user can write to (${error.message}).`);
+    });
   const storage = await openStorage(config);
   const { databaseUrl, cluster } = await locateDatabase(config);
   const db = await openDatabase(databaseUrl, log);
