@@ -6,12 +6,14 @@ import { areTwoPeople, findArmRaises, type ArmRaise } from './people/arm-raises.
 import type { Track } from './people/people-tracker.ts';
 import { scanPeople, type Effort } from './people/scan-people.ts';
 import { RETAKES, type RetakeCause } from './retakes.ts';
-import { probeVideo } from './video/probe-video.ts';
+import { probeVideo, type VideoInfo } from './video/probe-video.ts';
 import type { Clip } from './video/read-frames.ts';
 import { UnreadableVideoError } from './video/unreadable-video.ts';
 
 export interface ObserveOptions {
   signal?: AbortSignal;
+  /** What `probeVideo` said of these same bytes, for a caller that has already asked. */
+  probed?: VideoInfo;
   /** Called with the share of the work that is done, from 0 to 1. It never goes back. */
   onProgress?: (share: number) => void;
 }
@@ -29,9 +31,12 @@ const DARK = 0.12;
 const PROGRESS = { quick: [0, 0.4], thorough: [0.45, 0.6], measured: 0.9 } as const;
 
 /** Everything that reads pixels: finds the one shot in a file and reports what was seen of it. */
-export async function observeShot(path: string, { signal, onProgress }: ObserveOptions = {}): Promise<Observed> {
+export async function observeShot(
+  path: string,
+  { signal, probed, onProgress }: ObserveOptions = {},
+): Promise<Observed> {
   try {
-    const clip = await openClip(path, signal);
+    const clip = openClip(path, probed ?? (await probeVideo(path, { signal })), signal);
     const quick = await search(clip, 'quick', onProgress);
     const found =
       typeof quick === 'string' && quick !== 'two_shooters' ? await search(clip, 'thorough', onProgress) : quick;
@@ -44,8 +49,7 @@ export async function observeShot(path: string, { signal, onProgress }: ObserveO
   }
 }
 
-async function openClip(path: string, signal?: AbortSignal): Promise<Clip> {
-  const info = await probeVideo(path, { signal });
+function openClip(path: string, info: VideoInfo, signal?: AbortSignal): Clip {
   if (info.durationSec < LENGTH_SEC.least - 1 / info.fps) throw new UnreadableVideoError('too_short');
   if (info.durationSec > LENGTH_SEC.most + CLIP_LIMITS.serverSlackSec) throw new UnreadableVideoError('too_long');
   if (clipFormatProblem(info)) throw new UnreadableVideoError('too_large');

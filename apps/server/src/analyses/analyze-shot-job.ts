@@ -1,10 +1,11 @@
 import { stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { ageFrom } from '@shot-analysis/core';
-import { analyzeClip, probeVideo } from '@shot-analysis/engine';
+import { analyzeClip, probeVideo, type VideoInfo } from '@shot-analysis/engine';
 import { eq } from 'drizzle-orm';
 import { users } from '../accounts/tables.ts';
 import { onlyRow } from '../platform/database.ts';
+import type { JobPayloads } from '../platform/queue.ts';
 import { repeat } from '../platform/repeat.ts';
 import type { Services } from '../platform/services.ts';
 import { storeFile } from '../platform/stored-files.ts';
@@ -21,7 +22,11 @@ const OUR_FAULT = {
   message: 'Something went wrong on our side while scoring this clip. Send it again in a few minutes.',
 };
 
-export async function analyzeShotJob(services: Services, analysisId: string, shuttingDown: AbortSignal) {
+export async function analyzeShotJob(
+  services: Services,
+  { analysisId, probed }: JobPayloads['analyze_shot'],
+  shuttingDown: AbortSignal,
+) {
   const claim = await claimAnalysis(services, analysisId);
   if (!claim) return;
   if (claim.attempt > MAX_ATTEMPTS) return failAnalysis(services, claim, OUR_FAULT);
@@ -33,7 +38,7 @@ export async function analyzeShotJob(services: Services, analysisId: string, shu
     if (!(await beatHeartbeat(services, claim))) abandon();
   });
   try {
-    await scoreAndSettle(services, claim, abandoned.signal).finally(stopHeartbeat);
+    await scoreAndSettle(services, claim, abandoned.signal, probed).finally(stopHeartbeat);
   } catch (err) {
     if (!abandoned.signal.aborted) services.log.error({ err, analysisId, attempt: claim.attempt }, 'analysis failed');
     await releaseClaim(services, claim);
@@ -42,15 +47,20 @@ export async function analyzeShotJob(services: Services, analysisId: string, shu
   }
 }
 
-async function scoreAndSettle(services: Services, claim: Claim, signal: AbortSignal): Promise<void> {
+async function scoreAndSettle(
+  services: Services,
+  claim: Claim,
+  signal: AbortSignal,
+  probed?: VideoInfo,
+): Promise<void> {
   const { hand, level, birthYear } = onlyRow(await services.db.select().from(users).where(eq(users.id, claim.userId)));
   const age = birthYear === null ? undefined : ageFrom(birthYear, services.clock.now());
 
   await withUploadedClip(services, claim.id, async (clip, folder) => {
     const [videoPath, thumbPath] = [join(folder, 'video.mp4'), join(folder, 'thumb.jpg')];
     // Side by side, because the player is waiting; both end before the folder goes.
-    const scoring = analyzeClip(clip, { hand, level, age, signal });
-    const copying = probeVideo(clip, { signal }).then(async (video) => {
+    const scoring = analyzeClip(clip, { hand, level, age, signal, probed });
+    const copying = Promise.resolve(probed ?? probeVideo(clip, { signal })).then(async (video) => {
       await writePlaybackCopy(clip, video, videoPath, { signal });
       return video;
     });

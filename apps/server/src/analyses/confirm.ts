@@ -1,5 +1,5 @@
 import { CLIP_LIMITS, clipFormatProblem, clipLengthProblem, type ConfirmAnalysis } from '@shot-analysis/core';
-import { probeVideo, UnreadableVideoError } from '@shot-analysis/engine';
+import { probeVideo, UnreadableVideoError, type VideoInfo } from '@shot-analysis/engine';
 import { eq, sql } from 'drizzle-orm';
 import pLimit from 'p-limit';
 import { lockUser } from '../accounts/users.ts';
@@ -24,16 +24,15 @@ export async function confirmAnalysis(services: Services, userId: string, id: st
   if (offset < sizeBytes) throw new ApiError(409, 'upload_incomplete', 'The clip has not fully arrived.', { offset });
 
   try {
-    const durationSec = await inTurn(() => withUploadedClip(services, id, checkClip));
-    await queueAnalysis(services, userId, id, { ...choice, durationSec });
+    const probed = await inTurn(() => withUploadedClip(services, id, checkClip));
+    await queueAnalysis(services, userId, id, { ...choice, durationSec: probed.durationSec, probed });
   } catch (error) {
     // A twin request may have got there first, and its worker has taken the clip away.
     if (await isWaiting()) throw error;
   }
 }
 
-/** Returns the clip's true length. */
-async function checkClip(path: string): Promise<number> {
+async function checkClip(path: string): Promise<VideoInfo> {
   const video = await probeVideo(path).catch((error: unknown) => {
     throw error instanceof UnreadableVideoError ? new ApiError(422, 'unreadable_video', error.message) : error;
   });
@@ -41,7 +40,7 @@ async function checkClip(path: string): Promise<number> {
   if (formatProblem) throw new ApiError(422, 'clip_too_large', formatProblem);
   const lengthProblem = clipLengthProblem(video.durationSec, CLIP_LIMITS.serverSlackSec);
   if (lengthProblem) throw new ApiError(422, 'clip_length', lengthProblem);
-  return video.durationSec;
+  return video;
 }
 
 /** The spend, the status and the job are one transaction: all happen, or none. */
@@ -49,7 +48,7 @@ export function queueAnalysis(
   { db, clock }: Services,
   userId: string,
   analysisId: string,
-  { durationSec, ...choice }: ConfirmAnalysis & { durationSec: number },
+  { durationSec, probed, ...choice }: ConfirmAnalysis & { durationSec: number; probed?: VideoInfo },
 ): Promise<void> {
   return transact(db, async (tx) => {
     const user = await lockUser(tx, userId);
@@ -61,6 +60,6 @@ export function queueAnalysis(
       .update(analyses)
       .set({ ...movedTo('queued', now), creditSource, teamId, durationSec, queuedAt: now, heartbeatAt: sql`now()` })
       .where(eq(analyses.id, analysisId));
-    await enqueue(tx, 'analyze_shot', { analysisId }, { key: analysisId });
+    await enqueue(tx, 'analyze_shot', { analysisId, probed }, { key: analysisId });
   });
 }

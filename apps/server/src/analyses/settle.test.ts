@@ -90,7 +90,7 @@ it('queues again when the worker died before claiming', async () => {
 it('gives up, with a refund, on a clip that keeps killing workers', async () => {
   const id = await queueClip(user);
   for (let death = 0; death < 4; death++) await claim(id).then(() => loseWorker(id));
-  await analyzeShotJob(server.services, id, new AbortController().signal);
+  await analyzeShotJob(server.services, { analysisId: id }, new AbortController().signal);
   expect(await read(id)).toMatchObject({ status: 'refunded', errorCode: 'analysis_error' });
   expect(await tokens()).toBe(1);
 });

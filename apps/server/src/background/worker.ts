@@ -20,8 +20,6 @@ export async function startWorker(services: Services) {
   await ensureRunning();
   const stopRestarting = repeat('restarting the job queue', SECOND, services.log, ensureRunning);
   return {
-    /** Never settles: the worker ends only when it is stopped. */
-    promise: new Promise<void>(() => {}),
     async stop(): Promise<void> {
       await stopRestarting();
       // One that is already stopping by itself refuses the call.
@@ -43,7 +41,7 @@ function startRunner(services: Services): Promise<Runner> {
     parsedCronItems: [],
     taskList: {
       analyze_shot: (payload, { abortSignal }) =>
-        analyzeShotJob(services, (payload as JobPayloads['analyze_shot']).analysisId, abortSignal),
+        analyzeShotJob(services, payload as JobPayloads['analyze_shot'], abortSignal),
     },
   });
 }

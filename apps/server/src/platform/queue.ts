@@ -1,10 +1,12 @@
+import type { VideoInfo } from '@shot-analysis/engine';
 import { sql } from 'drizzle-orm';
 import { Logger } from 'graphile-worker';
 import type { Queryable } from './database.ts';
 import type { Log } from './log.ts';
 
 export interface JobPayloads {
-  analyze_shot: { analysisId: string };
+  /** `probed` saves the first attempt from reading the clip's description again. A later attempt does without. */
+  analyze_shot: { analysisId: string; probed?: VideoInfo };
 }
 
 /**
