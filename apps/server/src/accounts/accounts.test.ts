@@ -61,6 +61,14 @@ describe('signing up and in', () => {
     expect((await signIn(user.email)).status).toBe(200);
   });
 
+  it('does not hold a burst of right passwords against the account', async () => {
+    const { email } = await server.signUp();
+    await Promise.all(Array.from({ length: 25 }, () => signIn(email)));
+    const guesses = await Promise.all(Array.from({ length: 9 }, () => signIn(email, 'a wrong one')));
+    expect(guesses.map(({ status }) => status)).toEqual(Array(9).fill(401));
+    expect((await signIn(email)).status).toBe(200);
+  });
+
   it('lets a team of 40 sign up and in from one address', async () => {
     const team = await Promise.all(Array.from({ length: 40 }, () => server.signUp()));
     const replies = await Promise.all(team.map(({ email }) => signIn(email)));

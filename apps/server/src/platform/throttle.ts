@@ -39,17 +39,32 @@ export async function countAttempt({ db, clock }: Services, limit: Limit): Promi
   }
 }
 
-/** Only wrong guesses stay counted. Each is counted before it is tried, so that a burst cannot outrun the limit. */
+/**
+ * Only wrong guesses stay counted: those that `guess` refuses with 401, 403 or 404. Each is counted before it is tried,
+ * so that a burst cannot outrun the limit.
+ */
 export async function throttleGuess<Result>(services: Services, limits: Limit[], guess: () => Promise<Result>) {
-  for (const limit of limits) await countAttempt(services, limit);
-  const result = await guess();
-  for (const limit of limits) {
-    await services.db
-      .update(throttles)
-      .set({ attempts: sql`${throttles.attempts} - 1` })
-      .where(and(eq(throttles.key, keyOf(limit)), gt(throttles.attempts, 0)));
+  const counted: Limit[] = [];
+  let wasWrong = false;
+  try {
+    for (const limit of limits) {
+      counted.push(limit);
+      await countAttempt(services, limit);
+    }
+    return await guess();
+  } catch (error) {
+    wasWrong = error instanceof ApiError && [401, 403, 404].includes(error.status);
+    throw error;
+  } finally {
+    if (!wasWrong) for (const limit of counted) await forgetAttempt(services, limit);
   }
-  return result;
+}
+
+async function forgetAttempt({ db }: Services, limit: Limit): Promise<void> {
+  await db
+    .update(throttles)
+    .set({ attempts: sql`${throttles.attempts} - 1` })
+    .where(and(eq(throttles.key, keyOf(limit)), gt(throttles.attempts, 0)));
 }
 
 export async function removeExpiredThrottles({ db, clock }: Services): Promise<void> {
