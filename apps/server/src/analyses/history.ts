@@ -1,6 +1,5 @@
 import {
   addDays,
-  instantSchema,
   startOfLocalDate,
   type HistoryQuery,
   type LocalDate,
@@ -11,13 +10,13 @@ import { and, desc, eq, gte, inArray, isNotNull, lt, ne, sql } from 'drizzle-orm
 import { z } from 'zod';
 import type { UserRow } from '../accounts/tables.ts';
 import { invalidField } from '../http/api-error.ts';
-import { readCursor, toPage } from '../http/cursor.ts';
+import { readCursor, timeInCursor, toPage } from '../http/cursor.ts';
 import type { Services } from '../platform/services.ts';
 import { toSummary, type Viewer } from './read-analysis.ts';
 import { analyses } from './tables.ts';
 
 const NEWEST_FIRST = [desc(analyses.createdAt), desc(analyses.id)];
-const positionSchema = z.tuple([instantSchema, z.guid()]);
+const positionSchema = z.tuple([timeInCursor, z.guid()]);
 /** Later days add nothing to a range, and the day after 9999-12-31 has no date. */
 const FAR_FUTURE = '9000';
 

@@ -74,9 +74,22 @@ test.each(['%zz', 'x'.repeat(300), 'x', '%00'])('a malformed address is not foun
 
 test.each(['0000-01-01T00:00:00Z', '2027-01-01T00:00:00+23:59'])('a cursor at %s is refused', async (time) => {
   const id = crypto.randomUUID();
-  const lists = { [`${teamPath}/events`]: [time, id], '/training-entries': ['2027-01-01', time, id] };
+  const lists = {
+    '/analyses': [time, id],
+    [`${teamPath}/events`]: [time, id],
+    '/training-entries': ['2027-01-01', time, id],
+  };
   for (const [path, position] of Object.entries(lists)) {
     const cursor = Buffer.from(JSON.stringify(position)).toString('base64url');
     expect(await coach.get(`${path}?cursor=${cursor}`)).toMatchObject({ status: 400, body: { field: 'cursor' } });
   }
+});
+
+test('the reference gives the status that a call answers with, its refusals and the limits of its text', async () => {
+  const { paths } = (await server.guest.get('/docs/json')).body;
+  expect(Object.keys(paths['/me'].delete.responses)).toEqual(['204', 'default']);
+  expect(Object.keys(paths['/analyses/{id}/video'].get.responses)).toEqual(['200', 'default']);
+  const { requestBody, responses } = paths['/teams'].post;
+  expect(requestBody.content['application/json'].schema.properties.name.maxLength).toBe(60);
+  expect(responses.default.content['application/json'].schema.required).toEqual(['code', 'message']);
 });

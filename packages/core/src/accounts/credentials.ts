@@ -15,7 +15,7 @@ export const emailSchema = z
 
 const PASSWORD_TOO_LONG = 'A password can have at most 200 characters.';
 
-export const newPasswordSchema = z
+const newPasswordSchema = z
   .string('Choose a password.')
   .min(8, 'Choose a password of 8 characters or more.')
   .max(200, PASSWORD_TOO_LONG);

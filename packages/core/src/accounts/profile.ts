@@ -5,7 +5,7 @@ export const handSchema = z.enum(['right', 'left'], 'Choose right or left.');
 export type Hand = z.infer<typeof handSchema>;
 
 export const LEVELS = ['youth', 'club', 'high_school', 'college', 'adult'] as const;
-export const levelSchema = z.enum(LEVELS, 'Choose youth, club, high_school, college or adult.');
+const levelSchema = z.enum(LEVELS, 'Choose youth, club, high_school, college or adult.');
 export type Level = z.infer<typeof levelSchema>;
 
 export const LEVEL_LABELS: Record<Level, string> = {

@@ -6,7 +6,7 @@ import { bandsSchema, criterionResultSchema, phasesSchema, viewSchema } from '..
 import { pageQuerySchema } from '../wire/envelope.ts';
 import { instantSchema, localDateSchema } from '../wire/fields.ts';
 
-export const ANALYSIS_STATUSES = ['uploading', 'queued', 'processing', 'done', 'failed', 'refunded'] as const;
+const ANALYSIS_STATUSES = ['uploading', 'queued', 'processing', 'done', 'failed', 'refunded'] as const;
 export const analysisStatusSchema = z.enum(ANALYSIS_STATUSES);
 export type AnalysisStatus = z.infer<typeof analysisStatusSchema>;
 
@@ -15,8 +15,8 @@ export function isRunning(status: AnalysisStatus): boolean {
 }
 
 /** In the order in which they are spent when the player does not choose. */
-export const CREDIT_SOURCES = ['plan', 'team', 'token'] as const;
-export const creditSourceSchema = z.enum(CREDIT_SOURCES, 'Choose plan, team or token.');
+const CREDIT_SOURCES = ['plan', 'team', 'token'] as const;
+const creditSourceSchema = z.enum(CREDIT_SOURCES, 'Choose plan, team or token.');
 export type CreditSource = z.infer<typeof creditSourceSchema>;
 
 export const newAnalysisSchema = z.object({

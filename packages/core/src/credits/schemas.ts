@@ -3,14 +3,14 @@ import { analysisStatusSchema } from '../analyses/schemas.ts';
 import { instantSchema, opaqueId, typedText } from '../wire/fields.ts';
 import { PAID_PLANS, paidPlanSchema, productIdSchema, productKindSchema } from './catalogue.ts';
 
-export const planStatusSchema = z.enum(['active', 'grace', 'expired']);
+const planStatusSchema = z.enum(['active', 'grace', 'expired']);
 export type PlanStatus = z.infer<typeof planStatusSchema>;
 
 /** A gift has `none`: there is no store behind it. */
-export const renewalSchema = z.enum(['automatic', 'cancelled', 'none']);
+const renewalSchema = z.enum(['automatic', 'cancelled', 'none']);
 export type Renewal = z.infer<typeof renewalSchema>;
 
-export const capSchema = z.enum(['week', 'month']);
+const capSchema = z.enum(['week', 'month']);
 export type Cap = z.infer<typeof capSchema>;
 
 export const creditsSchema = z.object({
@@ -67,11 +67,11 @@ export type Purchase = z.infer<typeof purchaseSchema>;
 export const renewalChangeSchema = z.object({ renews: z.boolean('Say whether the plan should renew.') });
 
 /** `grant` is what a coach has handed to one player; `team` is a team's shared balance. */
-export const ledgerAccountSchema = z.enum(['plan', 'token', 'grant', 'team']);
+const ledgerAccountSchema = z.enum(['plan', 'token', 'grant', 'team']);
 export type LedgerAccount = z.infer<typeof ledgerAccountSchema>;
 
 /** `gift` is the operator's, `return` is a leaver's grant, and `close` is what went with a deleted team or account. */
-export const ledgerReasonSchema = z.enum(['purchase', 'gift', 'spend', 'refund', 'assign', 'return', 'close']);
+const ledgerReasonSchema = z.enum(['purchase', 'gift', 'spend', 'refund', 'assign', 'return', 'close']);
 export type LedgerReason = z.infer<typeof ledgerReasonSchema>;
 
 export const creditEntrySchema = z.object({

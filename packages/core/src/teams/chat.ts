@@ -3,7 +3,7 @@ import type { ErrorReply } from '../wire/envelope.ts';
 import { clientIdSchema, instantSchema, isBlank, typedText } from '../wire/fields.ts';
 import { teamParamsSchema } from './team.ts';
 
-export const MAX_MESSAGE_LENGTH = 2000;
+const MAX_MESSAGE_LENGTH = 2000;
 
 export const outgoingMessageSchema = z.object(
   {

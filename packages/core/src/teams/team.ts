@@ -3,7 +3,7 @@ import { clientIdSchema, instantSchema, typedLine } from '../wire/fields.ts';
 
 export const MAX_TEAM_MEMBERS = 200;
 export const MAX_TEAMS_PER_USER = 100;
-export const MAX_ASSIGN_COUNT = 1000;
+const MAX_ASSIGN_COUNT = 1000;
 
 export const teamRoleSchema = z.enum(['coach', 'player']);
 export type TeamRole = z.infer<typeof teamRoleSchema>;

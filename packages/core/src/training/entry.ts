@@ -13,7 +13,7 @@ export const TRAINING_TYPE_LABELS: Record<TrainingType, string> = {
   basketball_time: 'Basketball time',
 };
 
-export const MAX_TRAINING_NOTES_LENGTH = 1000;
+const MAX_TRAINING_NOTES_LENGTH = 1000;
 export const FUTURE_TRAINING_MESSAGE = 'That day has not come yet. Choose today or an earlier day.';
 
 /** What the player says of one session. */
@@ -34,7 +34,6 @@ export function trainingFormSchema(today: LocalDate) {
     date: localDateSchema.refine((date) => date <= today, FUTURE_TRAINING_MESSAGE),
   });
 }
-export type TrainingForm = z.input<ReturnType<typeof trainingFormSchema>>;
 
 export const trainingWriteSchema = trainingFieldsSchema.extend({
   /** The later edit wins. A time in the future counts as the server's now. */

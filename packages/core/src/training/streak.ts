@@ -3,7 +3,7 @@ import { addDays, weekStartOf, type LocalDate } from '../calendar.ts';
 import { trainingTypeSchema, type TrainingFields } from './entry.ts';
 import type { AnalysisDay } from './sync.ts';
 
-export const STREAK_WEEKS_SHOWN = 12;
+const STREAK_WEEKS_SHOWN = 12;
 
 const streakWeekSchema = z.object({
   /** A Monday. */

@@ -11,7 +11,7 @@ export const trainingChangesQuerySchema = z.object({
 });
 export type TrainingChangesQuery = z.infer<typeof trainingChangesQuerySchema>;
 
-export const analysisDaySchema = z.object({ date: z.string(), analyses: z.int() });
+const analysisDaySchema = z.object({ date: z.string(), analyses: z.int() });
 /** How many analyses finished on one day, deleted ones included. */
 export type AnalysisDay = z.infer<typeof analysisDaySchema>;
 

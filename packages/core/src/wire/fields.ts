@@ -31,33 +31,33 @@ export function isBlank(text: string): boolean {
   return !VISIBLE.test(text);
 }
 
-function textNamed(label: string) {
-  return z.string({ error: ({ input }) => `${label} ${input === undefined ? 'is missing' : 'must be text'}.` });
+function asOneLine(text: string): string {
+  const line = text.replace(DIRECTION_CONTROLS, '').replace(LINE_BREAKS_AND_TABS, ' ').trim();
+  return isBlank(line) ? '' : line;
 }
 
-/** Free text that is stored and returned exactly as typed. `label` opens the error messages. */
-export function typedText(label: string, maxLength: number) {
-  return textNamed(label)
+/** Free text that is stored and returned exactly as typed, unless `tidy` is given. `label` opens the error messages. */
+export function typedText(label: string, maxLength: number, tidy = (text: string) => text) {
+  return z
+    .string({ error: ({ input }) => `${label} ${input === undefined ? 'is missing' : 'must be text'}.` })
+    .overwrite(tidy)
     .max(maxLength, `${label} can have at most ${maxLength} characters.`)
     .refine((text) => !UNSTORABLE.test(text), `${label} cannot hold one of those characters.`);
 }
 
 /** Text on one line, without the spaces around it. It is empty when nothing in it can be seen. */
 export function typedLineOrEmpty(label: string, maxLength: number) {
-  const tidy = (text: string) => text.replace(DIRECTION_CONTROLS, '').replace(LINE_BREAKS_AND_TABS, ' ').trim();
-  return textNamed(label)
-    .overwrite((text) => (isBlank(tidy(text)) ? '' : tidy(text)))
-    .pipe(typedText(label, maxLength));
+  return typedText(label, maxLength, asOneLine);
 }
 
 /** A required name or title. */
 export function typedLine(label: string, maxLength: number) {
-  return typedLineOrEmpty(label, maxLength).refine((line) => line !== '', `${label} cannot be empty.`);
+  return typedLineOrEmpty(label, maxLength).min(1, `${label} cannot be empty.`);
 }
 
 /** An id that a program chose. Only the spaces around it are dropped. */
 export function opaqueId(label: string, maxLength: number) {
-  return textNamed(label).trim().min(1, `${label} cannot be empty.`).pipe(typedText(label, maxLength));
+  return typedText(label, maxLength, (id) => id.trim()).min(1, `${label} cannot be empty.`);
 }
 
 /** Chosen by the client, one for each thing that it means to do, so that a retry is carried out only once. */
