@@ -32,3 +32,20 @@ export function describeClip(bytes: Uint8Array): Promise<any> {
     return JSON.parse((await execa('ffprobe', ['-v', 'error', '-of', 'json', ...entries, path])).stdout);
   });
 }
+
+/** A small MP4 of one chunk, changed to claim 80 million frames and the longest time that its header can hold. */
+export function withEndlessIndex(mp4: Buffer): Buffer {
+  const changed = Buffer.from(mp4);
+  const set = (box: string, offset: number, value: number) =>
+    changed.writeUInt32BE(value, mp4.indexOf(box) + 4 + offset);
+  const [frames, longest] = [80_000_000, 0xfffffff0];
+  // One size for every frame, so that the count needs no table behind it.
+  set('stsz', 4, 20);
+  set('stsz', 8, frames);
+  set('stts', 8, frames);
+  set('stsc', 12, frames);
+  set('mvhd', 16, longest);
+  set('mdhd', 16, longest);
+  set('elst', 8, longest);
+  return changed;
+}

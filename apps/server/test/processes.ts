@@ -31,11 +31,12 @@ export function runCommand(args: string[], env: Env, { command = fromSource(), c
 
 /** Polls until `look` gives something. An error counts as "not yet". */
 export async function eventually<Result>(what: string, look: () => Promise<Result>, timeoutMs = 90_000) {
+  let cause: unknown;
   for (const deadline = Date.now() + timeoutMs; Date.now() < deadline; await sleep(100)) {
-    const result = await look().catch(() => undefined);
+    const result = await look().catch((error: unknown) => void (cause = error));
     if (result) return result;
   }
-  throw new Error(`Gave up waiting for ${what}.`);
+  throw new Error(`Gave up waiting for ${what}.`, { cause });
 }
 
 /** Starts `serve` and waits until it is ready. */

@@ -1,4 +1,3 @@
-import { open } from 'node:fs/promises';
 import type { IncomingMessage } from 'node:http';
 import { join } from 'node:path';
 import { eq } from 'drizzle-orm';
@@ -8,6 +7,7 @@ import { withScratchFolder } from '../platform/scratch.ts';
 import type { Services } from '../platform/services.ts';
 import { adoptFiles, discardFiles, removeLooseFiles, storeFile } from '../platform/stored-files.ts';
 import { findOwnAnalysis, lockOwnAnalysis } from './records.ts';
+import { longerThanAnnounced, saveBody } from './request-body.ts';
 import { analyses, uploadParts, type AnalysisRow } from './tables.ts';
 
 /** Enough for the largest clip in 25 kB parts. */
@@ -24,9 +24,14 @@ export async function receivePart(services: Services, userId: string, id: string
 
   return withScratchFolder(services.config, async (folder) => {
     const path = join(folder, 'part');
-    const received = await saveBody(request, path, length);
+    const { length: received, wasTooSlow } = await saveBody(services, request, path, length);
     if (received > 0) await appendPart(services, analysis, { start, length: received, path });
-    return start + received;
+    const offset = start + received;
+    if (wasTooSlow) {
+      const message = 'The clip is arriving too slowly. Find a better connection, and it will go on where it stopped.';
+      throw new ApiError(408, 'upload_too_slow', message, { offset });
+    }
+    return offset;
   });
 }
 
@@ -42,32 +47,9 @@ function announcedPart({ headers }: IncomingMessage, sizeBytes: number) {
   return { start, length };
 }
 
-function longerThanAnnounced(): ApiError {
-  return new ApiError(413, 'upload_too_long', 'More bytes were sent than the clip was said to have.');
-}
-
 function refuseUnlessNext({ status, uploadedBytes: offset }: AnalysisRow, start: number): void {
   if (status !== 'uploading') throw new ApiError(409, 'upload_sealed', 'This clip has already been sent.', { offset });
   if (start !== offset) throw new ApiError(409, 'wrong_offset', `The upload goes on from byte ${offset}.`, { offset });
-}
-
-async function saveBody(request: IncomingMessage, path: string, maxBytes: number): Promise<number> {
-  const file = await open(path, 'w', 0o600);
-  let received = 0;
-  try {
-    // Left open on a refusal, so that the reply can still reach the client.
-    for await (const chunk of request.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>) {
-      if (received + chunk.length > maxBytes) throw longerThanAnnounced();
-      await file.writeFile(chunk);
-      received += chunk.length;
-    }
-  } catch (error) {
-    const connectionWasCut = error === request.errored;
-    if (!connectionWasCut) throw error;
-  } finally {
-    await file.close();
-  }
-  return received;
 }
 
 /** Of two writers of the same part, the first to get here wins and the other is told the new offset. */

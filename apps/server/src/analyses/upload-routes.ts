@@ -1,8 +1,8 @@
-import type { IncomingMessage } from 'node:http';
-import { CLIP_LIMITS, idParamsSchema, uploadProgressSchema } from '@shot-analysis/core';
+import { idParamsSchema, uploadProgressSchema } from '@shot-analysis/core';
 import type { Routes } from '../http/route-types.ts';
 import { receivePart } from './receive-part.ts';
 import { findOwnAnalysis } from './records.ts';
+import { dropRestOfBody } from './request-body.ts';
 
 export const uploadPath = (id: string) => `/analyses/${id}/upload`;
 
@@ -12,17 +12,12 @@ export const uploadRoutes: Routes = (api, services) => {
   // The body is the clip's bytes, whatever type the client gives it, and is streamed rather than parsed.
   api.removeAllContentTypeParsers();
   api.addContentTypeParser('*', (_request, _body, done) => done(null));
+  api.addHook('onSend', async ({ raw }) => dropRestOfBody(raw));
 
   api.put(
     uploadPath(':id'),
     { schema: { ...schema, summary: 'Send the whole clip, or the part that Content-Range names' } },
-    async ({ user, params, raw }) => {
-      try {
-        return { offset: await receivePart(services, user.id, params.id, raw) };
-      } finally {
-        dropRestOfBody(raw);
-      }
-    },
+    async ({ user, params, raw }) => ({ offset: await receivePart(services, user.id, params.id, raw) }),
   );
 
   api.get(
@@ -31,12 +26,3 @@ export const uploadRoutes: Routes = (api, services) => {
     async ({ user, params }) => ({ offset: (await findOwnAnalysis(services.db, user.id, params.id)).uploadedBytes }),
   );
 };
-
-/** Most clients hear a refusal only once their body has gone out, so it is read and dropped, but not without end. */
-function dropRestOfBody(request: IncomingMessage): void {
-  let dropped = 0;
-  request.on('data', (chunk: Buffer) => {
-    dropped += chunk.length;
-    if (dropped > CLIP_LIMITS.maxBytes) request.destroy();
-  });
-}
