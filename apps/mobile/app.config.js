@@ -44,8 +44,9 @@ module.exports = {
     googleServicesFile: firebaseFiles?.android,
     // Cached results and the training log stay out of cloud backups.
     allowBackup: false,
-    // Android records through the system's camera app, which has its own microphone permission.
-    blockedPermissions: ['android.permission.RECORD_AUDIO'],
+    // Android records through the system's camera app, which has its own microphone permission. Drawing over other
+    // apps is asked for by Expo's template alone.
+    blockedPermissions: ['android.permission.RECORD_AUDIO', 'android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       foregroundImage: './assets/icons/mark.png',
       monochromeImage: './assets/icons/mark.png',

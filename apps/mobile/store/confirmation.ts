@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
 interface Question {
@@ -16,6 +17,8 @@ export const useConfirmation = create<{ asked: (Question & { answer: (confirmed:
 /** Asks in the app's own dialog, and resolves to whether the user agreed. */
 export function confirm(question: Question): Promise<boolean> {
   useConfirmation.getState().asked?.answer(false);
+  // The dialog stands at the foot of the screen, where a keyboard would hide it.
+  Keyboard.dismiss();
   return new Promise((resolve) => {
     const answer = (confirmed: boolean) => {
       useConfirmation.setState({ asked: null });

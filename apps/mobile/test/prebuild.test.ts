@@ -46,6 +46,9 @@ test('without Firebase files, prebuild leaves Firebase out and allows a plain-HT
   expect([...linkedFirebasePackages('ios'), ...linkedFirebasePackages('android')]).toEqual([]);
 
   expect(read('android/app/src/main/AndroidManifest.xml')).toContain('android:usesCleartextTraffic="true"');
+  for (const unused of ['RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW']) {
+    expect(read('android/app/src/main/AndroidManifest.xml')).toContain(`${unused}" tools:node="remove"`);
+  }
   const plist = read('ios/ShotAnalysis/Info.plist');
   expect(plist).toMatch(/NSAllowsLocalNetworking<\/key>\s*<true/);
   for (const use of ['Camera', 'PhotoLibrary', 'Microphone', 'LocalNetwork']) {

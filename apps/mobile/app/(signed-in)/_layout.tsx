@@ -4,5 +4,6 @@ import { Stack } from 'expo-router';
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function SignedInLayout() {
-  return <Stack screenOptions={{ headerShown: false }} />;
+  // From iOS 26 a drag anywhere goes back, which would take over winding a video. A drag from the edge still does.
+  return <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />;
 }

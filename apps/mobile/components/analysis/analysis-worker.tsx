@@ -5,7 +5,7 @@ import { useHistory, useProgress, useRunningAnalyses } from '@/hooks/use-history
 import { useOnline } from '@/hooks/use-online';
 import { goToShopForCredit } from '@/hooks/use-start-analysis';
 import { registerAccountData } from '@/services/account-data';
-import { readStoredDraft } from '@/services/analyses/draft';
+import { openingDraft } from '@/services/analyses/draft';
 import { analysisQuery } from '@/services/analyses/queries';
 import { forgetAllBut, hasSavedResult } from '@/services/analyses/saved-analyses';
 import { sendDraft, stopSending } from '@/services/analyses/send-draft';
@@ -33,7 +33,7 @@ const ACCOUNT_DATA = {
 
 /** Takes up the draft of the last run, and goes on sending it if the player had asked for that. */
 function useResumedDraft(user: User): void {
-  const readDraft = useEffectEvent(() => readStoredDraft(user).catch(() => null));
+  const readDraft = useEffectEvent(() => openingDraft(user).catch(() => null));
   const resume = useEffectEvent(() => {
     const credit = useDraft.getState().draft?.credit;
     if (credit) void sendDraft(user, credit);

@@ -1,9 +1,9 @@
-import { useEvent } from 'expo';
-import { useVideoPlayer, VideoView } from 'expo-video';
+import { VideoView } from 'expo-video';
 import { useEffect, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Card, IconButton, Text } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
+import { useSilentPlayer } from '@/hooks/use-silent-player';
 import { themedStyles } from '@/hooks/use-theme';
 import { draftFiles } from '@/services/analyses/draft';
 import type { Draft } from '@/store/analysis-draft';
@@ -13,11 +13,8 @@ const SHARE_OF_WINDOW = 0.3;
 
 function Preview({ uri }: { uri: string }) {
   const styles = useStyles();
-  const player = useVideoPlayer(uri, (created) => {
-    created.muted = true;
-  });
-  const { status } = useEvent(player, 'statusChange', { status: player.status });
-  return status === 'error' ? (
+  const { player, failed } = useSilentPlayer(uri);
+  return failed ? (
     <Text tone="onMedia" center>
       This clip cannot be previewed here, but it can still be analysed.
     </Text>

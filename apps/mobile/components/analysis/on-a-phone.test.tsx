@@ -27,7 +27,13 @@ const mockPlayer = {
   addListener: () => ({ remove() {} }),
 };
 
-jest.mock('expo-video', () => ({ VideoView: 'VideoView', useVideoPlayer: () => mockPlayer }));
+jest.mock('expo-video', () => ({
+  VideoView: 'VideoView',
+  useVideoPlayer(_source: unknown, setUp: (player: unknown) => void) {
+    setUp(mockPlayer);
+    return mockPlayer;
+  },
+}));
 jest.mock('expo-image-picker');
 jest.mock('expo-router', () => ({ router: {}, useIsFocused: () => true }));
 
@@ -67,6 +73,8 @@ it('draws a result with native views, and drives a phone’s player safely', () 
   expect(screen.getByTestId('rightKnee', { includeHiddenElements: true })).toBeTruthy();
   expect(mockPlayer.currentTime).toBeCloseTo(shot.phases.release, 1);
 
+  expect(mockPlayer).toMatchObject({ muted: true, audioMixingMode: 'mixWithOthers' });
+
   fireEvent.press(screen.getByLabelText('0.5× speed'));
   expect(mockPlayer.rate).toBe(0);
   fireEvent.press(screen.getByLabelText('Play'));
@@ -76,6 +84,10 @@ it('draws a result with native views, and drives a phone’s player safely', () 
   fireEvent.press(screen.getAllByText('Arc').at(-1)!);
   expect(screen.getByText(arc.drillSteps.setUp)).toBeOnTheScreen();
   expect(mockPlayer).toMatchObject({ rate: 0, currentTime: expect.closeTo(arc.evidence!.atSec, 1) });
+
+  const timeline = screen.getByRole('adjustable', { name: 'Position in the video' });
+  fireEvent(timeline, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+  expect(mockPlayer.currentTime).toBeCloseTo(arc.evidence!.atSec + 0.25, 1);
 
   fireEvent.press(screen.getByLabelText('Play'));
   mockPlayer.released = true;

@@ -1,12 +1,12 @@
 import { insideFrame, placeOnShooter, placeWholePicture, type Placement, type ScoredShot } from '@shot-analysis/core';
-import { useEvent } from 'expo';
-import { useVideoPlayer, VideoView } from 'expo-video';
+import { VideoView } from 'expo-video';
 import { useEffect, useId, useMemo, type ComponentProps } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Text } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { useMeasuredWidth } from '@/hooks/use-measured-width';
+import { useSilentPlayer } from '@/hooks/use-silent-player';
 import { themedStyles, useColors } from '@/hooks/use-theme';
 import type { Playback } from '@/services/analyses/playback';
 import { ReplayOverlay, type Layers } from './replay-overlay';
@@ -71,12 +71,7 @@ interface PictureProps extends Clock {
 }
 
 function Picture({ video, fps, picture, playback, trackKey, offsetSec }: PictureProps) {
-  const player = useVideoPlayer(video, (created) => {
-    // Muted, it leaves the player's music alone.
-    created.muted = true;
-  });
-  const { status } = useEvent(player, 'statusChange', { status: player.status });
-  const failed = status === 'error';
+  const { player, failed } = useSilentPlayer(video);
   useEffect(
     () => (failed ? undefined : playback.attach(trackKey, { player, offsetSec, fps })),
     [failed, playback, trackKey, player, offsetSec, fps],

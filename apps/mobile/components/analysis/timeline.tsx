@@ -35,7 +35,8 @@ export function Timeline({ playback, markers }: { playback: Playback; markers: P
   return (
     <View
       accessible
-      role="slider"
+      // VoiceOver can move the control only under this older name. A browser reads it as "slider".
+      accessibilityRole="adjustable"
       aria-label="Position in the video"
       aria-valuemin={0}
       aria-valuemax={100}

@@ -1,6 +1,6 @@
 import type { User } from '@shot-analysis/core';
 import { api } from '@/services/api';
-import type { PickedClip } from '@/services/media/pick-clip';
+import { interruptedPick, type PickedClip } from '@/services/media/pick-clip';
 import { userFiles } from '@/services/media/user-files';
 import { userStorage } from '@/services/user-storage';
 import { useDraft, type Draft } from '@/store/analysis-draft';
@@ -53,4 +53,15 @@ export async function replaceDraft(user: User, clip: PickedClip | null): Promise
   withdrawUpload(useDraft.getState().draft);
   useDraft.setState({ outcome: null });
   await storeDraft(user, draft);
+}
+
+/** The draft to go on with at start: the stored one, or a clip that the camera gave while the app was closed. */
+export async function openingDraft(user: User): Promise<Draft | null> {
+  const stored = await readStoredDraft(user);
+  // The picker opens only when there is no draft.
+  if (stored) return stored;
+  const pick = await interruptedPick();
+  if (pick.kind !== 'picked') return null;
+  await replaceDraft(user, pick.clip);
+  return useDraft.getState().draft;
 }

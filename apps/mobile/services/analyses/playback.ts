@@ -2,7 +2,7 @@ import { insideFrame, type TimeSpan } from '@shot-analysis/core';
 import type { VideoPlayer } from 'expo-video';
 import { createStore } from 'zustand';
 
-export interface Track {
+interface Track {
   player: VideoPlayer;
   /** Where this video's own clock stands when the shared one is at 0. */
   offsetSec: number;

@@ -1,14 +1,16 @@
 import type { User } from '@shot-analysis/core';
 import { File } from 'expo-file-system';
+import { getPendingResultAsync } from 'expo-image-picker';
 import { api, ApiError } from '@/services/api';
 import { unreachableError } from '@/services/api/errors';
 import { compressClip } from '@/services/media/compress-clip';
 import { sendPart } from '@/services/media/send-part';
 import { useDraft } from '@/store/analysis-draft';
 import { temporaryFile } from '@/test-support/temporary-file';
-import { draftFiles, readStoredDraft, replaceDraft } from './draft';
+import { draftFiles, openingDraft, readStoredDraft, replaceDraft } from './draft';
 import { cancelSending, sendDraft, stopSending } from './send-draft';
 
+jest.mock('expo-image-picker');
 jest.mock('@/services/media/compress-clip', () => ({ compressClip: jest.fn() }));
 jest.mock('@/services/media/send-part', () => ({ sendPart: jest.fn() }));
 jest.mock('./watch-analysis', () => ({ watchAnalysis: jest.fn() }));
@@ -96,4 +98,16 @@ it('reports a server that keeps failing, and keeps the clip', async () => {
   server.confirms = Array.from({ length: 9 }, () => refusal(500, 'internal'));
   expect(await send()).toEqual({ kind: 'refused', message: 'internal' });
   expect(await readStoredDraft(USER)).toMatchObject({ credit: null });
+});
+
+it('keeps a clip that the camera gave while Android had closed the app', async () => {
+  await replaceDraft(USER, null);
+  const filmed = { canceled: false, assets: [{ uri: temporaryFile('filmed'), duration: 6000 }] };
+  jest
+    .mocked(getPendingResultAsync)
+    .mockResolvedValueOnce(null)
+    .mockResolvedValueOnce(filmed as any);
+  expect(await openingDraft(USER)).toBeNull();
+  expect(await openingDraft(USER)).toMatchObject({ durationSec: 6, sizeBytes: 6, credit: null });
+  expect(await readStoredDraft(USER)).toMatchObject({ durationSec: 6 });
 });

@@ -46,7 +46,8 @@ function stepsFor(user: User, signal: AbortSignal) {
 
   async function compress(): Promise<void> {
     if (draft().compressed) return;
-    const smaller = await compressClip(await clipUri(), transfer('compressing'));
+    const original = { uri: await clipUri(), durationSec: draft().durationSec };
+    const smaller = await compressClip(original, transfer('compressing'));
     if (smaller && signal.aborted) discardTemporary(smaller);
     const file = smaller && !signal.aborted ? await keepClipFile(user, smaller) : {};
     await storeDraft(user, { ...draft(), ...file, compressed: true });

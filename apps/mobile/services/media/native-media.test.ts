@@ -2,7 +2,7 @@ import { File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
 import { getThumbnailAsync } from 'expo-video-thumbnails';
-import { Video } from 'react-native-compressor';
+import { getVideoMetaData, Video } from 'react-native-compressor';
 import { captureRef, releaseCapture } from 'react-native-view-shot';
 import { api } from '@/services/api';
 import { temporaryFile } from '@/test-support/temporary-file';
@@ -17,7 +17,10 @@ jest.mock('expo-image-picker');
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-video-thumbnails', () => ({ getThumbnailAsync: jest.fn() }));
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn(), releaseCapture: jest.fn() }));
-jest.mock('react-native-compressor', () => ({ Video: { compress: jest.fn(), cancelCompression: jest.fn() } }));
+jest.mock('react-native-compressor', () => ({
+  Video: { compress: jest.fn(), cancelCompression: jest.fn() },
+  getVideoMetaData: jest.fn(),
+}));
 jest.mock('@/utils/new-id', () => ({ newId: () => String(Math.random()) }));
 
 const transfer = (signal = new AbortController().signal) => ({ signal, onProgress: jest.fn() });
@@ -59,18 +62,30 @@ describe('picking', () => {
     expect((await pickClip('camera')).kind).toBe('picked');
     expect(picker.launchCameraAsync).toHaveBeenCalledWith({ mediaTypes: ['videos'], videoMaxDuration: 15 });
   });
+
+  it('counts a refusal of storage by an old Android as denied access, and any other failure as a bad clip', async () => {
+    offer(8000);
+    picker.launchCameraAsync
+      .mockRejectedValueOnce({ code: 'ERR_USER_REJECTED_PERMISSIONS' })
+      .mockRejectedValueOnce(new Error('no camera'));
+    expect(await pickClip('camera')).toEqual({ kind: 'denied', source: 'camera' });
+    expect((await pickClip('camera')).kind).toBe('refused');
+  });
 });
 
 describe('compressing', () => {
   const compress = jest.mocked(Video.compress);
+  const readCopy = jest.mocked(getVideoMetaData);
+  const original = { uri: 'file:///large.mov', durationSec: 8 };
 
   it('asks for 720p and can be cancelled', async () => {
     const stop = new AbortController();
+    readCopy.mockResolvedValueOnce({ duration: 8.03 } as any);
     compress.mockImplementationOnce(async (_uri, options) => {
       options?.getCancellationId?.('job');
       return 'file:///small.mp4';
     });
-    expect(await compressClip('file:///large.mov', transfer(stop.signal))).toBe('file:///small.mp4');
+    expect(await compressClip(original, transfer(stop.signal))).toBe('file:///small.mp4');
     expect(compress.mock.lastCall?.[1]).toMatchObject({ maxSize: 1280 });
     stop.abort();
     expect(Video.cancelCompression).toHaveBeenCalledWith('job');
@@ -78,8 +93,17 @@ describe('compressing', () => {
 
   it('gives no copy when the compressor fails or hands back the original', async () => {
     compress.mockRejectedValueOnce(new Error('not linked')).mockResolvedValueOnce('file:///large.mov');
-    expect(await compressClip('file:///large.mov', transfer())).toBeNull();
-    expect(await compressClip('file:///large.mov', transfer())).toBeNull();
+    expect(await compressClip(original, transfer())).toBeNull();
+    expect(await compressClip(original, transfer())).toBeNull();
+  });
+
+  it('throws away a copy that Android calls a success but is unreadable or cut short', async () => {
+    readCopy.mockRejectedValueOnce(new Error('setDataSource failed')).mockResolvedValueOnce({ duration: 2 } as any);
+    for (const copy of [temporaryFile('no header'), temporaryFile('two seconds')]) {
+      compress.mockResolvedValueOnce(copy);
+      expect(await compressClip(original, transfer())).toBeNull();
+      expect(new File(copy).exists).toBe(false);
+    }
   });
 });
 
