@@ -9,6 +9,7 @@ import { useEffect, useState } from 'react';
 import { watchConnectivity } from '@/services/connectivity';
 import { startCrashReports } from '@/services/crash-reports';
 import { restoreSession } from '@/services/session';
+import { watchSignOuts } from '@/services/sign-outs';
 import { usePreferences } from '@/store/preferences';
 import { useThemeChoice } from '@/store/theme';
 
@@ -19,6 +20,7 @@ let starting: Promise<unknown> | undefined;
 function start() {
   startCrashReports();
   watchConnectivity();
+  watchSignOuts();
   // The app still opens when one of these fails: in the system font, the default theme, or signed out.
   return Promise.allSettled([
     loadAsync({ Oswald_300Light, Oswald_400Regular, Oswald_500Medium, Oswald_700Bold, ...Ionicons.font }),

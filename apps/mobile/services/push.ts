@@ -23,7 +23,7 @@ export interface Push {
 const TOKEN_KEY = 'push-token';
 
 /** Push with no vendor: the app itself calls `emit` when polling or the chat socket brings news. */
-export function createLocalPush(): Push & { emit(message: PushMessage): void } {
+function createLocalPush(): Push & { emit(message: PushMessage): void } {
   const listeners = new Set<(message: PushMessage) => void>();
   const seen = new Set<string>();
 

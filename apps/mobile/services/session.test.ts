@@ -1,13 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { User } from '@shot-analysis/core';
+import { onlineManager } from '@tanstack/react-query';
 import * as SecureStore from 'expo-secure-store';
 import { tokensFor } from '@/test-support/stand-in-server';
 import { useSession } from '@/store/session';
 import { registerAccountData, unsyncedWork } from './account-data';
 import { api } from './api';
+import { unreachableError } from './api/errors';
 import { tokenStore } from './api/token-store';
 import { queryClient } from './query-client';
 import { authenticate, restoreSession, signOut } from './session';
+import { watchSignOuts } from './sign-outs';
 import { userStorage } from './user-storage';
 
 jest.mock('expo-secure-store', () => {
@@ -90,4 +93,23 @@ test('a chosen sign-out erases all of that user, late writes included, and keeps
   expect(clear).toHaveBeenCalledWith(user);
   expect(await AsyncStorage.getAllKeys()).toEqual(['theme']);
   expect(await SecureStore.getItemAsync('tokens')).toBeNull();
+});
+
+test('a sign-out made offline waits in the keychain, and reaches the server once it is back', async () => {
+  const user = await signInAs('one');
+  const post = jest.spyOn(api, 'post').mockRejectedValue(unreachableError());
+  onlineManager.setOnline(false);
+  await signOut(user);
+  watchSignOuts();
+  await letCacheSettle();
+  expect(await tokenStore.load()).toBeNull();
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+
+  post.mockClear().mockResolvedValue(undefined);
+  onlineManager.setOnline(true);
+  await letCacheSettle();
+  expect(post.mock.calls).toEqual([
+    ['/auth/signout', { refreshToken: tokensFor('one').refreshToken }, { guest: true }],
+  ]);
+  expect(await SecureStore.getItemAsync('sign-outs')).toBe('[]');
 });

@@ -7,6 +7,7 @@ import { api, ApiError } from './api';
 import { tokenStore } from './api/token-store';
 import { subjectOf } from './api/tokens';
 import { closeCache, openCache } from './query-client';
+import { revokeSession } from './sign-outs';
 import { eraseUserStorage, reopenUserStorage, userStorage } from './user-storage';
 
 const PROFILE_KEY = 'profile';
@@ -35,7 +36,10 @@ export async function restoreSession(): Promise<void> {
   await enter(JSON.parse(stored) as User);
 }
 
-export async function authenticate(call: 'signup' | 'signin', credentials: SignIn): Promise<void> {
+export async function authenticate(
+  call: 'signup' | 'signin',
+  credentials: Pick<SignIn, 'email' | 'password'>,
+): Promise<void> {
   const send = (timezone?: string) =>
     api.post<TokenPair>(`/auth/${call}`, { ...credentials, timezone }, { guest: true });
   const tokens = await send(deviceTimeZone()).catch((error: unknown) => {
@@ -64,10 +68,10 @@ async function leaveAndErase(user: User): Promise<void> {
   await Promise.all([tokenStore.save(null), cleared, eraseUserStorage(user)]);
 }
 
-/** Works offline too: the device then forgets the refresh token, and the server lets it expire. */
+/** Works offline too. */
 export async function signOut(user: User): Promise<void> {
   const tokens = await tokenStore.load();
-  if (tokens) api.post('/auth/signout', { refreshToken: tokens.refreshToken }, { guest: true }).catch(() => {});
+  if (tokens) await revokeSession(tokens.refreshToken);
   await leaveAndErase(user);
 }
 

@@ -5,7 +5,7 @@ import { expiresSoon, subjectOf, type TokenStore } from './tokens';
 
 const TIMEOUT_MS = 15_000;
 
-export interface ApiClientOptions {
+interface ApiClientOptions {
   baseUrl: string;
   tokens: TokenStore;
   /** The server refused the refresh token. */

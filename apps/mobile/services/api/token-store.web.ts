@@ -1,6 +1,11 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { KeyValueStore } from '../key-value-store';
 import { parseStoredTokens, subjectOf, type TokenStore } from './tokens';
 
 const KEY = 'tokens';
+
+/** A browser has no keychain. */
+export const secretStore: KeyValueStore = AsyncStorage;
 
 /** Read afresh each time, so that tabs share one rotating refresh token. */
 export const tokenStore: TokenStore = {

@@ -2,7 +2,7 @@ import type { PurchaseReport } from '@shot-analysis/core';
 import { ApiError } from '../api/errors';
 import type { KeyValueStore } from '../key-value-store';
 import { isSamePurchase, without, type StorePurchase } from './billing';
-import { storedValue } from './stored-value';
+import { storedValue } from '../stored-value';
 
 /** Paid for, and not yet on the server. */
 export interface PendingPurchase extends PurchaseReport {

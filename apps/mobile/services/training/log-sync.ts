@@ -22,13 +22,13 @@ interface ServerFacts {
 
 const FACTS_KEY = 'training/server';
 /** A little longer than Undo stays on screen. */
-export const DELETION_HOLD_MS = 8500;
+const DELETION_HOLD_MS = 8500;
 /** A refusal can pass by itself, as when a fast clock has dated an entry tomorrow. */
 const REFUSAL_REST_MS = 60_000;
 
 const isWithin = (spanMs: number, since: number, now: number) => now >= since && now < since + spanMs;
 
-export function isHeld(change: Change, now: number): boolean {
+function isHeld(change: Change, now: number): boolean {
   return !isWrite(change) && isWithin(DELETION_HOLD_MS, change.askedAt, now);
 }
 

@@ -8,7 +8,7 @@ export interface Write {
   timezone: string;
 }
 
-export interface Deletion {
+interface Deletion {
   key: string;
   id: string;
   /** On the device's clock. The deletion is held back for a moment from here, so that Undo can cancel it. */

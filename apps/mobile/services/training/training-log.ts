@@ -24,7 +24,7 @@ export interface LogView {
   syncFailure: string | null;
 }
 
-export interface TrainingLogOptions extends Pick<SyncParts, 'request' | 'storage' | 'now'> {
+interface TrainingLogOptions extends Pick<SyncParts, 'request' | 'storage' | 'now'> {
   newId: () => string;
   timeZone: () => string;
   onChange: (view: LogView) => void;
