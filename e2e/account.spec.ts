@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
+import { button } from './support/controls.ts';
 import { expect, expectAccessible, expectTheme, screenshot, test } from './support/fixtures.ts';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const choice = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
 const homeTab = (page: Page) => page.getByRole('tab', { name: 'Home' });

@@ -14,7 +14,7 @@ import {
   videoState,
 } from './support/analysis.ts';
 import { expect, screenshot, test } from './support/fixtures.ts';
-import { button, figure } from './support/shop.ts';
+import { button, figure } from './support/controls.ts';
 
 const toggle = (page: Page, name: string | RegExp) => page.getByRole('switch', { name });
 

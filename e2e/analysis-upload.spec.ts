@@ -16,7 +16,7 @@ import {
   shownText,
 } from './support/analysis.ts';
 import { expect, test } from './support/fixtures.ts';
-import { button, buyButton, figure } from './support/shop.ts';
+import { button, buyButton, figure } from './support/controls.ts';
 
 const MEGABYTE = 1024 * 1024;
 const analysing = (page: Page) => page.getByRole('heading', { name: 'Analysing' });

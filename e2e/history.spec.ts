@@ -12,7 +12,7 @@ import {
   videoState,
 } from './support/analysis.ts';
 import { expect, test } from './support/fixtures.ts';
-import { button, figure } from './support/shop.ts';
+import { button, figure } from './support/controls.ts';
 
 const NOW = '2027-03-20T12:00:00Z';
 const on = (day: string) => `2027-${day}T10:00:00Z`;
@@ -135,9 +135,19 @@ test('History, results and a watched video open after a restart with no server, 
   await expect(shotCards(page)).toHaveCount(1);
 
   await phone.open('/settings');
+  const { accessToken } = await page.evaluate(() => JSON.parse(localStorage.tokens));
   await button(page, 'Sign out').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect.poll(() => savedFiles(page)).toEqual([]);
+
+  await test.step('the server hears of the sign-out once it is back', async () => {
+    const headers = { Authorization: `Bearer ${accessToken}` };
+    const sessionStatus = async () => (await fetch(`${server.url}/me`, { headers })).status;
+    expect(await sessionStatus()).toBe(200);
+    await phone.restoreServer();
+    await phone.restart();
+    await expect.poll(sessionStatus).toBe(401);
+  });
 });
 
 test('History pages through 1,000 analyses and keeps only a few screens of them drawn', async ({

@@ -4,7 +4,7 @@ import { buyProduct } from '../apps/server/test/analyses.ts';
 import { succeeded } from '../apps/server/test/api-client.ts';
 import { spendCredits } from '../apps/server/test/credits.ts';
 import { expect, expectAccessible, screenshot, test } from './support/fixtures.ts';
-import { button, buyButton, figure } from './support/shop.ts';
+import { button, buyButton, figure } from './support/controls.ts';
 
 const notice = (page: Page) => page.getByRole('status');
 const yourPlan = (page: Page) => figure(page, 'Your plan');

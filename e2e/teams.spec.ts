@@ -1,10 +1,9 @@
 import type { Page } from '@playwright/test';
 import { buyProduct, seedAnalysis } from '../apps/server/test/analyses.ts';
 import { createTeam, practice } from '../apps/server/test/teams.ts';
+import { button, figure } from './support/controls.ts';
 import { expect, expectAccessible, screenshot, test } from './support/fixtures.ts';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-const figure = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
 const inDialog = (page: Page, name: string) => page.getByRole('dialog').getByRole('button', { name, exact: true });
 
 test('acceptance 9: Assign refuses 3 each for 4 players from a balance of 10', async ({
@@ -101,13 +100,21 @@ test('a coach creates a team, and a player joins by its code and is removed', as
   newPhone,
 }) => {
   const playerPhone = await newPhone();
-  await phone.signIn(await server.signUp({ displayName: 'Coach A' }), '/teams');
+  const coach = await server.signUp({ displayName: 'Coach A' });
+  await phone.signIn(coach, '/teams');
   await playerPhone.signIn(await server.signUp(), '/teams');
   await button(page, 'Create team').waitFor();
   await screenshot(page, 'teams-empty');
   await button(page, 'Create team').click();
   await page.getByLabel('Team name').fill('Under 14');
-  await inDialog(page, 'Create').click();
+  await test.step('a second try after a lost reply makes no second team', async () => {
+    await page.route('**/teams', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+    await inDialog(page, 'Create').click();
+    await expect(page.getByRole('alert')).toContainText("You're offline");
+    await inDialog(page, 'Create').click();
+    await expect(button(page, 'Invite')).toBeVisible();
+    expect((await coach.get('/teams')).body.items).toHaveLength(1);
+  });
   await button(page, 'Invite').click();
   const code = await page
     .getByRole('dialog')

@@ -2,13 +2,22 @@ import type { Page } from '@playwright/test';
 import { seedAnalysis } from '../apps/server/test/analyses.ts';
 import type { TestUser } from '../apps/server/test/test-server.ts';
 import { seedTraining } from '../apps/server/test/training-entries.ts';
-import { expect, expectAccessible, screenshot, test } from './support/fixtures.ts';
+import { button } from './support/controls.ts';
+import { expect, expectAccessible, screenshot, test as base } from './support/fixtures.ts';
 
 const WEDNESDAY = '2027-01-06T15:00:00Z';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+/** A test that asks for `user` runs on that Wednesday. */
+const test = base.extend<{ user: TestUser }>({
+  user: async ({ server, phone }, use) => {
+    await phone.setTime(WEDNESDAY);
+    await use(await server.signUp());
+  },
+});
+
 const streakOf = (page: Page, weeks: number) =>
   page.getByRole('group', { name: new RegExp(`^Current streak: ${weeks} week`) });
+const strip = (page: Page) => button(page, /^Last 12 weeks/);
 const cards = (page: Page) => page.getByRole('button', { name: /^(Form work|Basketball time) / });
 const onServer = async (user: TestUser) => (await user.get('/training-entries')).body.items;
 
@@ -24,26 +33,24 @@ async function logTraining(page: Page, ...choices: string[]) {
 }
 
 test('acceptance 8: 30 minutes of form work today fill this week, and the streak shows 1', async ({
-  server,
+  user,
   phone,
   page,
 }) => {
-  await phone.setTime(WEDNESDAY);
-  const user = await server.signUp();
   await phone.signIn(user);
   await expect(streakOf(page, 0)).toBeVisible();
   await screenshot(page, 'home-empty');
 
   await logTraining(page, 'Form work', '30 minutes');
   await expect(streakOf(page, 1)).toBeVisible();
-  await expect(button(page, 'This week: Form work 30 min')).toBeVisible();
+  await expect(strip(page)).toHaveAccessibleName(/This week: Form work 30 min$/);
   await expect.poll(() => onServer(user)).toMatchObject([{ type: 'form_work', minutes: 30, date: '2027-01-06' }]);
 
   await test.step('the next entry starts from the last one', async () => {
     await logTraining(page, 'Basketball time', '90 minutes');
     await phone.restart();
     await logTraining(page);
-    await expect(button(page, 'This week: Form work 30 min, Basketball time 3 h')).toBeVisible();
+    await expect(strip(page)).toHaveAccessibleName(/This week: Form work 30 min, Basketball time 3 h$/);
   });
 });
 
@@ -70,12 +77,11 @@ test('acceptance 12: an entry logged in airplane mode is pending, and syncs once
 });
 
 test('acceptance 12: a pending entry, edit and deletion outlast a restart and an expired token', async ({
+  user,
   server,
   phone,
   page,
 }) => {
-  await phone.setTime(WEDNESDAY);
-  const user = await server.signUp();
   await seedTraining(server, user, { count: 2 });
   await phone.signIn(user, '/training');
   await expect(cards(page)).toHaveCount(2);
@@ -98,16 +104,25 @@ test('acceptance 12: a pending entry, edit and deletion outlast a restart and an
 });
 
 test('the sheet explains bad minutes and dates, keeps typing, and gives notes back as typed', async ({
-  server,
+  user,
   phone,
   page,
 }) => {
   const notes = '🏀 ドリブル تمرين <b>&amp;</b>\n  second line';
-  await phone.setTime(WEDNESDAY);
-  const user = await server.signUp();
   await phone.signIn(user, '/training');
   await button(page, 'Log training').click();
   await screenshot(page, 'sheet');
+  await test.step('the keyboard stays in the sheet, and returns to the button that opened it', async () => {
+    await expect(page.getByRole('dialog')).toBeFocused();
+    for (let presses = 0; presses < 20; presses++) {
+      await page.keyboard.press('Tab');
+      await expect(page.locator(':focus:not([role=dialog] *)')).toHaveCount(0);
+    }
+    await page.keyboard.press('Escape');
+    await expect(button(page, 'Log training')).toBeFocused();
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await page.keyboard.press('Enter');
+  });
   await page.getByLabel('Notes').fill(notes);
   await page.getByRole('radio', { name: 'Custom' }).click();
   await page.getByLabel('Custom minutes').fill('1,5');
@@ -126,9 +141,7 @@ test('the sheet explains bad minutes and dates, keeps typing, and gives notes ba
   await expect.poll(() => onServer(user)).toMatchObject([{ minutes: 45, date: '2027-01-05', notes }]);
 });
 
-test('the log has weekly totals, pages on, and undoes a run of deletions', async ({ server, phone, page }) => {
-  await phone.setTime(WEDNESDAY);
-  const user = await server.signUp();
+test('the log has weekly totals, pages on, and undoes a run of deletions', async ({ user, server, phone, page }) => {
   await seedTraining(server, user, { count: 60, perDay: 1 });
   const before = await onServer(user);
   await phone.signIn(user, '/training');
@@ -174,7 +187,7 @@ test.describe('at UTC+14', () => {
     await expect(page.getByText('Longest: 3 weeks')).toBeVisible();
     await screenshot(page, 'home');
 
-    await button(page, 'This week: 1 analysis').click();
+    await strip(page).click({ position: { x: 350, y: 20 } });
     await expect(page.getByRole('dialog', { name: 'This week' })).toContainText('1 shot analysis');
     await button(page, 'Earlier week').click();
     await expect(page.getByRole('dialog', { name: 'Last week' })).toContainText('Tue, Dec 29, 2026');
@@ -186,19 +199,16 @@ test.describe('at UTC+14', () => {
 
     await phone.setOffline(true);
     await page.clock.fastForward('31:00');
-    await expect(button(page, 'This week: nothing logged')).toBeVisible();
-    await expect(button(page, 'Last week: 1 analysis')).toBeVisible();
+    await expect(strip(page)).toHaveAccessibleName(/This week: nothing logged. Last week: 1 analysis/);
     await expect(page.getByText('One session this week makes it 3.')).toBeVisible();
   });
 });
 
 test('two tabs with no server keep both entries, and a refused one waits to be fixed', async ({
-  server,
+  user,
   phone,
   page,
 }) => {
-  await phone.setTime(WEDNESDAY);
-  const user = await server.signUp();
   await phone.signIn(user, '/training');
   await phone.cutServer();
   const otherTab = await page.context().newPage();

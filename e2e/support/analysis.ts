@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import { buyProduct } from '../../apps/server/test/analyses.ts';
 import type { TestServer } from '../../apps/server/test/test-server.ts';
 import { expectAccessible, screenshot } from './inspect.ts';
-import { button } from './shop.ts';
+import { button } from './controls.ts';
 
 type Clip = string | { name: string; mimeType: string; buffer: Buffer };
 

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SignedInServices } from '@/components/signed-in-services';
+import { BehindSheets } from '@/components/ui/behind-sheets';
 import { ConfirmationHost } from '@/components/ui/confirmation-host';
 import { NoticeHost } from '@/components/ui/notice-host';
 import { COLUMN_WIDTH } from '@/constants/layout';
@@ -24,7 +25,9 @@ export default function RootLayout() {
         <Column>
           <KeyboardProvider>
             <BottomSheetModalProvider>
-              <Routes />
+              <BehindSheets>
+                <Routes />
+              </BehindSheets>
             </BottomSheetModalProvider>
             <NoticeHost />
             <ConfirmationHost />

@@ -10,6 +10,7 @@ import { userStorage } from '@/services/user-storage';
 import { notify } from '@/store/notice';
 import { usePurchases } from '@/store/purchases';
 import { useSession, useUser } from '@/store/session';
+import { countOf } from '@/utils/words';
 import { CREDITS_KEY } from './use-credits';
 import { reload, TEAMS_KEY } from './use-teams';
 
@@ -48,7 +49,7 @@ export function usePurchaseDelivery(): void {
     const unregister = registerAccountData({
       async unsynced() {
         const { length } = await queue.pending();
-        return length === 0 ? null : `${length} ${length === 1 ? 'purchase' : 'purchases'}`;
+        return length === 0 ? null : countOf(length, 'purchase');
       },
     });
     return () => {

@@ -60,7 +60,12 @@ function keep(team: Team): Team {
 
 const drop = (teamId: string) => changeList(teamId, (teams) => teams.filter(({ id }) => id !== teamId));
 
-export const createTeam = (name: string) => api.post<Team>('/teams', { name }).then(keep);
+/** A failure reloads the list, because the team may have been made all the same. */
+export const createTeam = (name: string, clientId: string) =>
+  api.post<Team>('/teams', { name, clientId }).then(keep, (error: unknown) => {
+    void reload(TEAMS_KEY, { exact: true });
+    throw error;
+  });
 
 export const joinTeam = (code: string) => api.post<Team>('/teams/join', { code }).then(keep);
 

@@ -16,7 +16,7 @@ import { refreshTraining, useTrainingLog } from '@/store/training-log';
 import { closeTrainingSheet } from '@/store/training-sheet';
 import { newId } from '@/utils/new-id';
 import { deviceTimeZone } from '@/utils/time-zone';
-import { countOf } from '@/utils/training-words';
+import { countOf } from '@/utils/words';
 
 const SOONEST_SYNC_MS = 3000;
 const LATEST_SYNC_MS = 60_000;

@@ -21,6 +21,9 @@
         display: flex;
         flex-direction: column;
       }
+      #root [role='dialog'] {
+        outline: 0;
+      }
       /* Hidden overflow still scrolls to a focused field, which would push a rising sheet out of place. */
       #root [role='dialog'] > * {
         overflow: clip !important;

@@ -8,6 +8,9 @@ export interface Notice {
 
 export const useNotice = create<{ notice: Notice | null }>(() => ({ notice: null }));
 
+/** The height of the footer on the screen in front, whose buttons a notice must not cover. */
+export const useFooterInFront = create(() => ({ height: 0 }));
+
 /** Shows a short message over any screen, in place of the one before it. */
 export function notify(notice: Notice | string): void {
   useNotice.setState({ notice: typeof notice === 'string' ? { message: notice } : notice });

@@ -7,10 +7,6 @@ export function shotDay(instant: string): string {
   return day.format(day.isSame(dayjs(), 'year') ? 'MMM D' : 'MMM D, YYYY');
 }
 
-export function shotTime(instant: string): string {
-  return new Date(instant).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
-}
-
 export type StatusTone = StatusColour | 'muted';
 
 /** An unseen row's number is only the average of the rest, so it never takes a status colour. */

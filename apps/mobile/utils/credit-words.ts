@@ -1,15 +1,16 @@
 import { CATALOGUE, planInForce, PLANS, type Credits, type ProductId, type UsableSource } from '@shot-analysis/core';
 import dayjs from 'dayjs';
+import { countOf, timeOfDay } from './words';
 
-export const countAnalyses = (count: number) => `${count} ${count === 1 ? 'analysis' : 'analyses'}`;
-export const countTokens = (count: number) => `${count} ${count === 1 ? 'token' : 'tokens'}`;
+export const countTokens = (count: number) => countOf(count, 'token');
 
 export const formatPlanDate = (instant: string | null) => dayjs(instant).format('MMM D, YYYY');
 
 /** Counts reset at midnight, except just after a change of time zone; then the time is given too. */
 function formatReset(instant: string): string {
   const moment = dayjs(instant);
-  return moment.format(moment.isSame(moment.startOf('day')) ? 'dddd, MMM D' : 'dddd, MMM D [at] h:mm A');
+  const day = moment.format('dddd, MMM D');
+  return moment.isSame(moment.startOf('day')) ? day : `${day} at ${timeOfDay(instant)}`;
 }
 
 /** Which cap binds and when it resets, or why no plan is paying. */
@@ -18,7 +19,7 @@ export function describeAllowance(credits: Credits): string {
   const plan = planInForce(credits);
   if (!plan) {
     return credits.plan === 'none'
-      ? 'You have no plan. Tokens work without one.'
+      ? 'You have no plan. One token pays for one analysis.'
       : `Your ${PLANS[credits.plan].name} plan has ended. Tokens work without one.`;
   }
 

@@ -9,8 +9,7 @@ import {
   type StreakWeek,
 } from '@shot-analysis/core';
 import dayjs from 'dayjs';
-
-export const countOf = (count: number, one: string, many = `${one}s`) => `${count} ${count === 1 ? one : many}`;
+import { countAnalyses } from './words';
 
 const yearUnlessCurrent = (date: LocalDate, today: LocalDate) =>
   date.slice(0, 4) === today.slice(0, 4) ? '' : `, ${date.slice(0, 4)}`;
@@ -41,7 +40,7 @@ export const totalOf = (minutes: StreakWeek['minutes']) => minutes.form_work + m
 
 export function weekSummary({ filled, minutes, analyses }: StreakWeek): string {
   if (!filled) return 'nothing logged';
-  return [...totalsByType(minutes), ...(analyses > 0 ? [countOf(analyses, 'analysis', 'analyses')] : [])].join(', ');
+  return [...totalsByType(minutes), ...(analyses > 0 ? [countAnalyses(analyses)] : [])].join(', ');
 }
 
 /** Always points at the next session, and never at a missed one. */

@@ -1,27 +1,24 @@
 import { router } from 'expo-router';
-import { FlatList } from 'react-native';
 import { HistoryRow } from '@/components/shop/history-row';
-import { EmptyState, OfflineBanner, QueryState, Screen, useScrollProps } from '@/components/ui';
+import { EmptyState, List, OfflineBanner, QueryState, Screen } from '@/components/ui';
 import { useCreditHistory } from '@/hooks/use-credits';
 import { useOnline } from '@/hooks/use-online';
 
 export default function CreditHistoryScreen() {
   const history = useCreditHistory();
   const online = useOnline();
-  const scroll = useScrollProps({ onRefresh: history.refetch });
 
   return (
     <Screen title="Credit history" layout="fill">
-      <FlatList
-        {...scroll}
+      <List
+        onRefresh={history.refetch}
+        pages={history}
         data={history.data}
         keyExtractor={({ id }) => String(id)}
         renderItem={({ item }) => <HistoryRow entry={item} />}
-        onEndReached={() => history.hasNextPage && !history.isFetching && history.fetchNextPage()}
+
         ListHeaderComponent={online ? null : <OfflineBanner message="This is the history as last loaded." />}
-        ListFooterComponent={
-          history.hasNextPage ? <QueryState compact query={{ ...history, refetch: history.fetchNextPage }} /> : null
-        }
+
         ListEmptyComponent={
           history.data ? (
             <EmptyState

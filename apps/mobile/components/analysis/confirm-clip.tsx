@@ -72,7 +72,7 @@ export function ConfirmClip({ draft }: { draft: Draft }) {
         />
       )}
       {credits.data && !isOutOfCredit && (
-        <CreditSourcePicker credits={credits.data} value={source} onChange={setChosen} disabled={Boolean(progress)} />
+        <CreditSourcePicker credits={credits.data} value={source} onChange={setChosen} settled={Boolean(progress)} />
       )}
       <Text variant="detail" tone="muted">
         No other player or coach can watch this video, and it is kept without sound or location. If the shot can’t be

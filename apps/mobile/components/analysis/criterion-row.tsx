@@ -23,7 +23,9 @@ export function CriterionRow({ row, rank, isFirst, onPress, detail, onOpened }: 
   const self = useRef<View>(null);
   const { tone, word } = statusOf(row);
   const name = CRITERION_LABELS[row.criterion];
-  const status = row.confidence === 'estimated' ? `${word} · Estimated` : word;
+  // A good shot still gets its weakest parts named, and "Good" would read oddly among the fixes.
+  const verdict = rank && tone === 'green' ? 'Fine-tune' : word;
+  const status = row.confidence === 'estimated' ? `${verdict} · Estimated` : verdict;
 
   return (
     <View ref={self} collapsable={false} role="listitem" style={rank ? styles.card : !isFirst && styles.ruled}>

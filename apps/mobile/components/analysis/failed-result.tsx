@@ -28,7 +28,7 @@ export function FailedResult({ analysis }: { analysis: Analysis }) {
             icon="arrow-undo-circle-outline"
             tone="green"
             title="Credit returned"
-            message={`The ${CREDIT_NAMES[creditSource]} was refunded, so this try cost you nothing.`}
+            message={`Your ${CREDIT_NAMES[creditSource]} was refunded.`}
           />
         )}
       </EmptyState>

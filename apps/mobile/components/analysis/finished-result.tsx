@@ -5,7 +5,8 @@ import { Button } from '@/components/ui';
 import { useMediaUri } from '@/hooks/use-analysis';
 import { useIsPersonalBest } from '@/hooks/use-history';
 import { useUser } from '@/store/session';
-import { shotDay, shotTime } from '@/utils/analysis-words';
+import { shotDay } from '@/utils/analysis-words';
+import { timeOfDay } from '@/utils/words';
 import { DeleteButton } from './delete-button';
 import { ShareSheet } from './share-sheet';
 import { ShotReport } from './shot-report';
@@ -29,7 +30,7 @@ export function FinishedResult({ analysis }: { analysis: FinishedAnalysis }) {
         video={video}
         durationSec={analysis.durationSec}
         shooter={{ heightCm, heightAdvice: 'Add yours in Settings.' }}
-        caption={`${shotDay(createdAt)}, ${shotTime(createdAt)}`}
+        caption={`${shotDay(createdAt)}, ${timeOfDay(createdAt)}`}
         {...standing}
         underFixes={
           previous && (

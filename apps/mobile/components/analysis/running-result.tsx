@@ -15,8 +15,7 @@ export function RunningResult({ analysis }: { analysis: Analysis }) {
       <FramingDiagram bare />
       <StepList steps={STEPS} current={analysis.status === 'queued' ? 1 : 2} />
       <Text tone="muted" center>
-        You can leave this screen.{' '}
-        {willBeTold ? 'The app tells you when the result is ready.' : 'The result will be in History.'}
+        {`You can leave this screen.\n${willBeTold ? 'The app tells you when the result is ready.' : 'The result will be in History.'}`}
       </Text>
     </Screen>
   );

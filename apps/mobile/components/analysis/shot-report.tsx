@@ -3,7 +3,7 @@ import { useRef, useState, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
-import { Banner, Card, Screen, Section, Text } from '@/components/ui';
+import { Banner, Card, Icon, Screen, Section, Text } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { usePlayback } from '@/hooks/use-playback';
 import { CriterionDetail } from './criterion-detail';
@@ -86,7 +86,12 @@ export function ShotReport(props: ShotReportProps) {
             {caption} · {shot.hand} hand · filmed {VIEW_LABELS[shot.view]} · {shot.bands} targets
           </Text>
           {shot.remarks.map((remark) => (
-            <Banner key={remark} icon="information-circle-outline" title={remark} />
+            <View key={remark} style={styles.remark}>
+              <Icon name="information-circle-outline" size={20} />
+              <Text variant="detail" style={styles.remarkWords}>
+                {remark}
+              </Text>
+            </View>
           ))}
         </View>
 
@@ -123,4 +128,6 @@ export function ShotReport(props: ShotReportProps) {
 const styles = StyleSheet.create({
   page: { gap: SPACE.xxl },
   group: { gap: SPACE.md },
+  remark: { flexDirection: 'row', gap: SPACE.sm, paddingHorizontal: SPACE.sm },
+  remarkWords: { flex: 1 },
 });

@@ -3,12 +3,13 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { Banner, Card, Section, Text, Touchable } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
-import { shotDay, shotTime, spokenChange, toneOfChange } from '@/utils/analysis-words';
+import { shotDay, spokenChange, toneOfChange } from '@/utils/analysis-words';
+import { timeOfDay } from '@/utils/words';
 import { ChangeRow } from './change-row';
 import { PairedVideos } from './paired-videos';
 
 function Contender({ shot, name, leads }: { shot: FinishedAnalysis; name: string; leads: boolean }) {
-  const when = `${shotDay(shot.createdAt)}, ${shotTime(shot.createdAt)}`;
+  const when = `${shotDay(shot.createdAt)}, ${timeOfDay(shot.createdAt)}`;
   return (
     <Touchable
       aria-label={`${name} shot: ${shot.overallScore}, ${when}`}

@@ -1,11 +1,11 @@
 import type { Progress } from '@shot-analysis/core';
 import { router } from 'expo-router';
-import { useRef } from 'react';
-import { Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Svg, { Line, Text as SvgText, G } from 'react-native-svg';
 import { PRESSED_OPACITY } from '@/constants/layout';
 import { TYPE } from '@/constants/typography';
 import { useMeasuredWidth } from '@/hooks/use-measured-width';
+import { usePlacePress } from '@/hooks/use-place-press';
 import { themedStyles, useColors } from '@/hooks/use-theme';
 import { shotDay } from '@/utils/analysis-words';
 import { ScoreLine, xOfShot, yOfScore, type Plot } from './score-line';
@@ -31,7 +31,7 @@ function axisOf(scores: number[], outOf: number) {
 export function ProgressChart({ points, name, outOf }: ProgressChartProps) {
   const styles = useStyles();
   const colors = useColors();
-  const frame = useRef<View>(null);
+
   const { width, onLayout } = useMeasuredWidth();
   const scores = points.map((point) => point.score);
   const plot: Plot = {
@@ -40,16 +40,12 @@ export function ProgressChart({ points, name, outOf }: ProgressChartProps) {
     height: CHART_HEIGHT - MARGIN.top - MARGIN.bottom,
     ...axisOf(scores, outOf),
   };
+  const [frame, openNearest] = usePlacePress((x) => {
+    const share = Math.min(Math.max((x - plot.left) / plot.width, 0), 1);
+    router.push(`/result/${points[Math.round(share * (points.length - 1))]?.analysisId}`);
+  });
   const [first, last] = [points[0], points.at(-1)];
   if (!first || !last) return null;
-
-  function openNearest({ nativeEvent: { pageX } }: GestureResponderEvent) {
-    frame.current?.measureInWindow((left) => {
-      // A key press has no place, and opens the newest shot.
-      const share = pageX ? Math.min(Math.max((pageX - left - plot.left) / plot.width, 0), 1) : 1;
-      router.push(`/result/${points[Math.round(share * (points.length - 1))]?.analysisId}`);
-    });
-  }
 
   const label = { fill: colors.muted, fontFamily: TYPE.caption.fontFamily, fontSize: TYPE.caption.fontSize };
   const summary =

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { causeOfFailure } from '@/components/analysis/failed-result';
 import { Badge, Card, Icon, Text } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
-import { shotDay, shotTime } from '@/utils/analysis-words';
+import { shotDay } from '@/utils/analysis-words';
+import { timeOfDay } from '@/utils/words';
 import { ShotThumbnail } from './shot-thumbnail';
 
 interface ShotCardProps {
@@ -30,7 +31,7 @@ function stateOf({ status, errorCode }: AnalysisSummary) {
 
 export const ShotCard = memo(function ShotCard({ analysis, selected, onPress }: ShotCardProps) {
   const state = stateOf(analysis);
-  const [day, time] = [shotDay(analysis.createdAt), shotTime(analysis.createdAt)];
+  const [day, time] = [shotDay(analysis.createdAt), timeOfDay(analysis.createdAt)];
 
   const choosing = selected !== undefined;
 

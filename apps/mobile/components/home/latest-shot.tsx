@@ -64,7 +64,13 @@ export function LatestShot({ latest, points }: { latest: Point; points: Point[] 
             )}
           </View>
         </View>
-        <Sparkline scores={points.slice(-SPARKLINE.shots).map((point) => point.score)} />
+        {before ? (
+          <Sparkline scores={points.slice(-SPARKLINE.shots).map((point) => point.score)} />
+        ) : (
+          <Text variant="detail" tone="muted" style={styles.noTrend}>
+            Your trend starts with your next shot.
+          </Text>
+        )}
       </View>
       {fix && (
         <View style={[styles.line, styles.fix]}>
@@ -88,6 +94,7 @@ const useStyles = themedStyles((colors) => ({
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.lg },
   figures: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.sm },
   sparkline: { flex: 1, height: SPARKLINE.height },
+  noTrend: { flex: 1, textAlign: 'right' },
   drawing: { position: 'absolute', pointerEvents: 'none' },
   fix: { paddingTop: SPACE.md, borderTopWidth: 1, borderColor: colors.divider },
   words: { flex: 1 },

@@ -2,7 +2,8 @@ import { analysesLeft, type Credits } from '@shot-analysis/core';
 import { StyleSheet } from 'react-native';
 import { Banner, Card, Text } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
-import { countAnalyses, describeAllowance } from '@/utils/credit-words';
+import { describeAllowance } from '@/utils/credit-words';
+import { countAnalyses } from '@/utils/words';
 
 interface BlockedNoticeProps {
   credits: Credits;

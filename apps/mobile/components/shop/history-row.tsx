@@ -1,9 +1,10 @@
-import type { CreditEntry } from '@shot-analysis/core';
+import { signedChange, type CreditEntry } from '@shot-analysis/core';
 import dayjs from 'dayjs';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { Card, Icon, Text } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
+import { timeOfDay } from '@/utils/words';
 import { describeEntry } from './history-words';
 
 export function HistoryRow({ entry }: { entry: CreditEntry }) {
@@ -19,13 +20,13 @@ export function HistoryRow({ entry }: { entry: CreditEntry }) {
           {detail}
         </Text>
         <Text variant="caption" tone="muted">
-          {dayjs(at).format('ddd, MMM D, YYYY, h:mm A')}
+          {dayjs(at).format('ddd, MMM D, YYYY')}, {timeOfDay(at)}
         </Text>
       </View>
       {openResult && <Icon name="play-circle-outline" tone="muted" />}
       {amount !== 0 && (
         <Text variant="score" tone={amount > 0 ? 'green' : 'ink'}>
-          {amount > 0 ? `+${amount}` : `−${-amount}`}
+          {signedChange(amount)}
         </Text>
       )}
     </Card>

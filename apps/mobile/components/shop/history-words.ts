@@ -1,5 +1,6 @@
 import { PLANS, type CreditEntry } from '@shot-analysis/core';
-import { countAnalyses, countTokens, formatPlanDate } from '@/utils/credit-words';
+import { countTokens, formatPlanDate } from '@/utils/credit-words';
+import { countAnalyses } from '@/utils/words';
 
 function describeOutcome({ analysis }: CreditEntry): string {
   if (!analysis) return 'since deleted';

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Card, DropDown, Section, Text } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import type { StoreProduct } from '@/services/billing/billing';
-import { countAnalyses, formatPrice, nameProduct } from '@/utils/credit-words';
+import { formatPrice, nameProduct } from '@/utils/credit-words';
+import { countAnalyses } from '@/utils/words';
 import { useBuyButton, type Checkout } from './checkout';
 
 export function TokensSection({ owned, checkout }: { owned: number; checkout: Checkout }) {

@@ -1,7 +1,7 @@
 import { planInForce, PLANS, type Credits, type PaidPlan } from '@shot-analysis/core';
 import { formatPlanDate } from '@/utils/credit-words';
 
-export interface PlanOffer {
+interface PlanOffer {
   badge?: string;
   /** The label of the button that buys a month. Without one there is nothing to buy. */
   action?: string;

@@ -1,8 +1,10 @@
 import { joinTeamSchema, newTeamSchema, type Team } from '@shot-analysis/core';
+import { useState } from 'react';
 import type { z } from 'zod';
 import { FormField, Sheet } from '@/components/ui';
 import { useZodForm } from '@/hooks/use-form';
 import { createTeam, joinTeam } from '@/hooks/use-teams';
+import { newId } from '@/utils/new-id';
 import { SubmitButton } from './submit-button';
 
 type Fields = Record<string, string>;
@@ -41,8 +43,10 @@ interface AddTeamSheetProps {
 
 export function AddTeamSheet({ way, onAdded, onClose }: AddTeamSheetProps) {
   const { schema, save, field } = WAYS[way];
+  // One id for the sheet, so that trying again after a lost reply makes no second team.
+  const [clientId] = useState(newId);
   const form = useZodForm(schema as z.ZodType<Fields, Fields>, { [field.name]: '' });
-  const submit = form.submit((fields) => save(fields[field.name] ?? '').then(onAdded));
+  const submit = form.submit((fields) => save(fields[field.name] ?? '', clientId).then(onAdded));
   const footer = <SubmitButton label={way} form={form} onPress={submit} />;
   return (
     <Sheet title={`${way} team`} onClose={onClose} dirty={form.dirty} footer={footer}>

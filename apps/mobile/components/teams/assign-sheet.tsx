@@ -8,8 +8,8 @@ import { SPACE } from '@/constants/layout';
 import { useZodForm } from '@/hooks/use-form';
 import { assignAnalyses } from '@/hooks/use-teams';
 import { notify } from '@/store/notice';
-import { countAnalyses } from '@/utils/credit-words';
 import { newId } from '@/utils/new-id';
+import { countAnalyses } from '@/utils/words';
 import { SubmitButton } from './submit-button';
 
 interface AssignSheetProps {

@@ -1,6 +1,6 @@
 import type { Team } from '@shot-analysis/core';
-import { FlatList, ScrollView, StyleSheet } from 'react-native';
-import { EmptyState, QueryState, useScrollProps } from '@/components/ui';
+import { ScrollView, StyleSheet } from 'react-native';
+import { EmptyState, List, QueryState, useScrollProps } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { useThread } from '@/hooks/use-chat';
 import { useChat } from '@/store/chat';
@@ -12,7 +12,6 @@ export function Chat({ team }: { team: Team }) {
   const thread = useThread(team.id);
   const outbox = useChat((chat) => chat.outbox);
   const scroll = useScrollProps();
-  const scrollProps = { ...scroll, contentContainerStyle: [scroll.contentContainerStyle, styles.aboveComposer] };
 
   const stored = thread.data ?? [];
   const isStored = (clientId: string) => stored.some((message) => message.clientId === clientId);
@@ -22,8 +21,8 @@ export function Chat({ team }: { team: Team }) {
   return (
     <>
       {newestFirst.length > 0 ? (
-        <FlatList
-          {...scrollProps}
+        <List
+          contentContainerStyle={styles.aboveComposer}
           inverted
           data={newestFirst}
           keyExtractor={(message) => ('id' in message ? message.id : message.clientId)}
@@ -37,7 +36,7 @@ export function Chat({ team }: { team: Team }) {
           ListFooterComponent={<MoreButton label="Show earlier messages" query={thread} />}
         />
       ) : (
-        <ScrollView {...scrollProps}>
+        <ScrollView {...scroll}>
           {thread.data ? (
             <EmptyState
               icon="chatbubbles-outline"

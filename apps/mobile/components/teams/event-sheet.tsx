@@ -1,5 +1,6 @@
 import { EVENT_KIND_LABELS, EVENT_KINDS, newEventSchema, type TeamEvent } from '@shot-analysis/core';
 import dayjs from 'dayjs';
+import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { Button, DateTimeField, FormField, Sheet, ToggleGroup } from '@/components/ui';
 import { useAction } from '@/hooks/use-action';
@@ -7,6 +8,7 @@ import { useZodForm } from '@/hooks/use-form';
 import { changeEvent, createEvent } from '@/hooks/use-schedule';
 import { confirm } from '@/store/confirmation';
 import { notify } from '@/store/notice';
+import { newId } from '@/utils/new-id';
 import { SubmitButton } from './submit-button';
 
 const KINDS = EVENT_KINDS.map((value) => ({ value, label: EVENT_KIND_LABELS[value] }));
@@ -35,10 +37,12 @@ interface EventSheetProps {
 }
 
 export function EventSheet({ teamId, event, onClose }: EventSheetProps) {
+  // One id for the sheet, so that trying again after a lost reply makes no second event.
+  const [clientId] = useState(newId);
   const form = useZodForm(newEventSchema, fieldsOf(event));
 
   const submit = form.submit(async (fields) => {
-    await (event ? changeEvent(event, fields) : createEvent(teamId, fields));
+    await (event ? changeEvent(event, fields) : createEvent(teamId, { ...fields, clientId }));
     if (dayjs().isAfter(fields.endsAt)) notify('Saved. It has ended, so it is under Past.');
     onClose();
   });

@@ -1,7 +1,7 @@
 import { rankMembers, STANDINGS_WINDOW_DAYS, type LeaderboardRow, type Ranking } from '@shot-analysis/core';
 import { useState } from 'react';
-import { FlatList, View } from 'react-native';
-import { Avatar, EmptyState, QueryState, Text, ToggleGroup, useScrollProps, type Option } from '@/components/ui';
+import { View } from 'react-native';
+import { Avatar, EmptyState, List, QueryState, Text, ToggleGroup, type Option } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { useRoster } from '@/hooks/use-teams';
 import { themedStyles } from '@/hooks/use-theme';
@@ -24,17 +24,17 @@ const HOW_TO_APPEAR: Record<Ranking, string> = {
 };
 
 export function Leaderboard({ teamId }: { teamId: string }) {
-  const styles = useStyles();
   const roster = useRoster(teamId);
   const [by, setBy] = useState<Ranking>('best');
 
   return (
-    <FlatList
-      {...useScrollProps({ onRefresh: roster.refetch, gap: 0 })}
+    <List
+      ruled
+      onRefresh={roster.refetch}
       data={roster.data && rankMembers(roster.data, by)}
       keyExtractor={({ userId }) => userId}
       renderItem={({ item }) => <RankRow row={item} by={by} />}
-      ListHeaderComponentStyle={styles.header}
+
       ListHeaderComponent={
         <ToggleGroup label="Rank by" hideLabel options={RANKINGS} value={by} onChange={setBy} hint={MEANING[by]} />
       }
@@ -70,7 +70,6 @@ function RankRow({ row: { rank, userId, displayName, value }, by }: { row: Leade
 }
 
 const useStyles = themedStyles((colors) => ({
-  header: { marginBottom: SPACE.sm },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -7,7 +7,7 @@ import { useAction } from '@/hooks/use-action';
 import { deleteTeam, leaveTeam } from '@/hooks/use-teams';
 import { confirm } from '@/store/confirmation';
 import { notify } from '@/store/notice';
-import { countAnalyses } from '@/utils/credit-words';
+import { countAnalyses } from '@/utils/words';
 import { HandOver } from './hand-over';
 import { describeLoss } from './wording';
 

@@ -5,7 +5,7 @@ import { useAction } from '@/hooks/use-action';
 import { promoteMember, removeMember } from '@/hooks/use-teams';
 import { confirm } from '@/store/confirmation';
 import { notify } from '@/store/notice';
-import { countAnalyses } from '@/utils/credit-words';
+import { countAnalyses } from '@/utils/words';
 
 export function usePromotion(teamId: string, onDone?: () => void) {
   return useAction(async ({ userId, displayName }: TeamMember) => {

@@ -1,7 +1,7 @@
 import { STANDINGS_WINDOW_DAYS, TEAM_ROLE_LABELS, type Team, type TeamMember } from '@shot-analysis/core';
 import { useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { Button, FigureStrip, OfflineBanner, PersonRow, QueryState, Text, useScrollProps } from '@/components/ui';
+import { StyleSheet, View } from 'react-native';
+import { Button, FigureStrip, List, OfflineBanner, PersonRow, QueryState, Text } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { useOnline } from '@/hooks/use-online';
 import { reloadTeam, useRoster } from '@/hooks/use-teams';
@@ -21,8 +21,8 @@ export function Roster({ team }: { team: Team }) {
 
   return (
     <>
-      <FlatList
-        {...useScrollProps({ onRefresh: () => reloadTeam(team.id) })}
+      <List
+        onRefresh={() => reloadTeam(team.id)}
         data={roster.data}
         keyExtractor={({ userId }) => userId}
         renderItem={({ item }) => (
@@ -32,7 +32,7 @@ export function Roster({ team }: { team: Team }) {
           />
         )}
         ListHeaderComponent={
-          <View style={styles.header}>
+          <>
             <OfflineBanner message="This is the team as you last saw it." />
             {isCoach ? (
               <CoachTools team={team} members={roster.data} />
@@ -42,7 +42,7 @@ export function Roster({ team }: { team: Team }) {
             <Text variant="caption" tone="muted" style={styles.legend}>
               Last score · change over {STANDINGS_WINDOW_DAYS} days
             </Text>
-          </View>
+          </>
         }
         ListEmptyComponent={<QueryState query={roster} compact />}
         ListFooterComponent={<LeaveTeam team={team} />}
@@ -105,7 +105,6 @@ function MemberRow({ member, onPress }: { member: TeamMember; onPress?: () => vo
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACE.md },
   legend: { textAlign: 'right', marginBottom: -SPACE.sm, paddingRight: SPACE.lg },
   buttons: { flexDirection: 'row', gap: SPACE.md },
   button: { flex: 1 },

@@ -1,7 +1,7 @@
 import type { Team, TeamEvent } from '@shot-analysis/core';
 import { useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { Button, DropDown, EmptyState, OfflineBanner, QueryState, useScrollProps, type Option } from '@/components/ui';
+import { StyleSheet, View } from 'react-native';
+import { Button, DropDown, EmptyState, List, OfflineBanner, QueryState, type Option } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { useNow } from '@/hooks/use-now';
 import { useOnline } from '@/hooks/use-online';
@@ -30,15 +30,15 @@ export function Schedule({ team }: { team: Team }) {
 
   return (
     <>
-      <FlatList
-        {...useScrollProps({ onRefresh: schedule.refetch })}
+      <List
+        onRefresh={schedule.refetch}
         data={schedule.data?.pages.flatMap(({ items }) => items)}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <EventCard event={item} now={serverNow} onEdit={isCoach ? () => setEditing(item) : undefined} />
         )}
         ListHeaderComponent={
-          <View style={styles.header}>
+          <>
             <OfflineBanner message="Answers and changes need a connection." />
             <View style={styles.tools}>
               <DropDown label="Events" options={PERIODS} value={period} onChange={setPeriod} />
@@ -46,7 +46,7 @@ export function Schedule({ team }: { team: Team }) {
                 <Button label="New event" icon="add" compact disabled={!online} onPress={() => setEditing('new')} />
               )}
             </View>
-          </View>
+          </>
         }
         ListEmptyComponent={
           schedule.data ? (
@@ -71,6 +71,5 @@ export function Schedule({ team }: { team: Team }) {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACE.md },
   tools: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: SPACE.sm },
 });

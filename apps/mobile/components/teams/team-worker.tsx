@@ -13,7 +13,7 @@ import { userStorage } from '@/services/user-storage';
 import { useChat } from '@/store/chat';
 import { useUser } from '@/store/session';
 import { newId } from '@/utils/new-id';
-import { countOf } from '@/utils/training-words';
+import { countOf } from '@/utils/words';
 
 const PREVIEW_LENGTH = 80;
 

@@ -1,13 +1,13 @@
-import type { Team, TeamEvent } from '@shot-analysis/core';
+import { signedChange, type Team, type TeamEvent } from '@shot-analysis/core';
 import dayjs from 'dayjs';
 import type { ColorName } from '@/constants/colors';
-import { countAnalyses } from '@/utils/credit-words';
+import { toneOfChange } from '@/utils/analysis-words';
+import { countAnalyses, timeOfDay } from '@/utils/words';
 
 /** A change of score, or a dash where there is none to give. */
 export function describeChange(change: number | null): { text: string; tone: ColorName } {
   if (change === null) return { text: '–', tone: 'muted' };
-  if (change === 0) return { text: '0', tone: 'ink' };
-  return change > 0 ? { text: `+${change}`, tone: 'green' } : { text: `−${-change}`, tone: 'red' };
+  return { text: signedChange(change), tone: toneOfChange(change) };
 }
 
 export function describeLoss({ analysisBalance, unusedGrants }: Team): string {
@@ -16,19 +16,17 @@ export function describeLoss({ analysisBalance, unusedGrants }: Team): string {
   return `Deleting it loses ${balance}, ${grants}, its schedule and its chat. Players keep their shots and scores.`;
 }
 
-const timeOf = (instant: string) => new Date(instant).toLocaleTimeString([], { hour: 'numeric', minute: '2-digit' });
-
 function dayAndTimeOf(instant: string): string {
   const year = dayjs(instant).isSame(dayjs(), 'year') ? undefined : 'numeric';
   const day = new Date(instant).toLocaleDateString([], { weekday: 'short', month: 'short', day: 'numeric', year });
-  return `${day}, ${timeOf(instant)}`;
+  return `${day}, ${timeOfDay(instant)}`;
 }
 
 /** In the viewer's time zone, as is `describeSentAt`. */
 export function describeSpan({ startsAt, endsAt }: TeamEvent): string {
-  return `${dayAndTimeOf(startsAt)} – ${dayjs(endsAt).isSame(startsAt, 'day') ? timeOf(endsAt) : dayAndTimeOf(endsAt)}`;
+  return `${dayAndTimeOf(startsAt)} – ${dayjs(endsAt).isSame(startsAt, 'day') ? timeOfDay(endsAt) : dayAndTimeOf(endsAt)}`;
 }
 
 export function describeSentAt(instant: string): string {
-  return dayjs(instant).isSame(dayjs(), 'day') ? timeOf(instant) : dayAndTimeOf(instant);
+  return dayjs(instant).isSame(dayjs(), 'day') ? timeOfDay(instant) : dayAndTimeOf(instant);
 }

@@ -1,7 +1,7 @@
 import { formatMinutes, type LocalDate } from '@shot-analysis/core';
 import { useMemo, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { EmptyState, Section, Text, useScrollProps } from '@/components/ui';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState, List, Section, Text } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import type { Training } from '@/hooks/use-training';
 import { deleteTrainingEntry, refreshTraining } from '@/store/training-log';
@@ -15,16 +15,15 @@ import { SyncBanner } from './sync-banner';
 const PAGE_SIZE = 40;
 
 export function EntryList({ training: { view, streak, today } }: { training: Training }) {
-  const scroll = useScrollProps({ onRefresh: refreshTraining });
   const [shown, setShown] = useState(PAGE_SIZE);
   const sorted = useMemo(() => newestFirst(view.entries), [view.entries]);
   const rows = useMemo(() => rowsByWeek(sorted, shown), [sorted, shown]);
 
   return (
-    <FlatList
-      {...scroll}
+    <List
+      onRefresh={refreshTraining}
       // The screen's footer already clears the home bar.
-      contentContainerStyle={[scroll.contentContainerStyle, styles.content]}
+      contentContainerStyle={styles.content}
       data={rows}
       keyExtractor={(row) => ('id' in row ? row.id : row.weekStart)}
       renderItem={({ item }) =>
@@ -36,10 +35,10 @@ export function EntryList({ training: { view, streak, today } }: { training: Tra
       }
       onEndReached={() => shown < sorted.length && setShown(shown + PAGE_SIZE)}
       ListHeaderComponent={
-        <View style={styles.header}>
+        <>
           <SyncBanner view={view} />
           {sorted.length > 0 && <MinutesChart weeks={streak.weeks} today={today} />}
-        </View>
+        </>
       }
       ListEmptyComponent={
         view.downloaded ? (
@@ -73,6 +72,6 @@ function WeekTotals({ week: { weekStart, minutes }, today }: { week: WeekHeading
 
 const styles = StyleSheet.create({
   content: { paddingBottom: SPACE.md },
-  header: { gap: SPACE.lg },
+
   week: { gap: SPACE.xs, marginTop: SPACE.md },
 });

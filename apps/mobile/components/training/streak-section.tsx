@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { Badge, Icon, Section, Skeleton, Text, Touchable } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { useTraining, type Training } from '@/hooks/use-training';
-import { countOf, encouragement } from '@/utils/training-words';
+import { encouragement } from '@/utils/training-words';
+import { countOf } from '@/utils/words';
 import { StreakStrip } from './streak-strip';
 import { WeekSheet } from './week-sheet';
 

@@ -3,7 +3,7 @@ import { useOnline } from '@/hooks/use-online';
 import type { LogView } from '@/services/training/training-log';
 import { refreshTraining } from '@/store/training-log';
 import { editTrainingEntry } from '@/store/training-sheet';
-import { countOf } from '@/utils/training-words';
+import { countOf } from '@/utils/words';
 
 /** Says what keeps the log from the server. Draws nothing while all is well. */
 export function SyncBanner({ view }: { view: LogView }) {
@@ -15,7 +15,7 @@ export function SyncBanner({ view }: { view: LogView }) {
   ].filter(Boolean);
   const reassurance =
     waiting.length > 0
-      ? `${waiting.join(' and ')} saved on this device will sync when the server is back.`
+      ? `${waiting.join(' and ')} saved on this device will sync later.`
       : 'You can still log training. It syncs later.';
 
   if (!online) return <OfflineBanner message={reassurance} />;

@@ -5,7 +5,8 @@ import { SPACE } from '@/constants/layout';
 import type { Training } from '@/hooks/use-training';
 import { editTrainingEntry, openTrainingSheet } from '@/store/training-sheet';
 import { newestFirst } from '@/utils/training-weeks';
-import { countOf, dayLabel, totalsByType, weekLabel } from '@/utils/training-words';
+import { dayLabel, totalsByType, weekLabel } from '@/utils/training-words';
+import { countOf } from '@/utils/words';
 import { EntryCard } from './entry-card';
 
 const MOST_ENTRIES_SHOWN = 20;

@@ -56,7 +56,7 @@ export function DropDown<Value extends string | number>({ label, options, value,
                   key={option.value}
                   role="radio"
                   aria-checked={option.value === value}
-                  disabled={option.disabled}
+
                   style={styles.item}
                   onPress={() => {
                     close();

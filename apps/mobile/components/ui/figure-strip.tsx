@@ -4,7 +4,7 @@ import { SPACE } from '@/constants/layout';
 import { Card } from './card';
 import { Text } from './text';
 
-export interface Figure {
+interface Figure {
   label: string;
   value: string | number;
   tone?: ColorName;

@@ -5,6 +5,7 @@ import { Appearance, BackHandler, Platform } from 'react-native';
 import PagerView from 'react-native-pager-view';
 import { PALETTES } from '@/constants/colors';
 import { applySystemTheme } from '@/services/system-theme';
+import { BehindSheets, useCoverScreens } from './behind-sheets';
 import { DateField, DateTimeField } from './date-field';
 import { Pager } from './pager';
 import { Text } from './text';
@@ -76,4 +77,16 @@ test("the system's own parts follow a chosen theme, and are let go for System", 
   applySystemTheme('system', 'light');
   expect(setColorScheme.mock.calls).toEqual([['dark'], ['unspecified']]);
   expect(setBackgroundColorAsync).toHaveBeenLastCalledWith(PALETTES.light.page);
+});
+
+test('an open sheet hides the screens behind it from a screen reader', () => {
+  const { queryByText } = render(
+    <BehindSheets>
+      <Text>Home</Text>
+    </BehindSheets>,
+  );
+  const sheet = renderHook(useCoverScreens);
+  expect(queryByText('Home')).toBeNull();
+  sheet.unmount();
+  expect(queryByText('Home')).not.toBeNull();
 });

@@ -3,7 +3,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { themedStyles } from '@/hooks/use-theme';
-import { dismissNotice, useNotice } from '@/store/notice';
+import { dismissNotice, useFooterInFront, useNotice } from '@/store/notice';
 import { Button, IconButton } from './button';
 import { Glass } from './glass';
 import { Icon } from './icon';
@@ -11,7 +11,7 @@ import { Text } from './text';
 
 const READING_MS = 4000;
 const DECIDING_MS = 8000;
-/** Clears both the tab bar and a screen's footer button. */
+/** Clears the tab bar, and chat's field. */
 const LIFT = 88;
 
 /** Draws the message that `notify` gives. */
@@ -19,6 +19,7 @@ export function NoticeHost() {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const notice = useNotice((state) => state.notice);
+  const lift = useFooterInFront(({ height }) => Math.max(height + SPACE.sm, LIFT));
 
   useEffect(() => {
     if (!notice) return;
@@ -33,7 +34,7 @@ export function NoticeHost() {
   }
 
   return (
-    <View role="status" style={[styles.place, { bottom: bottom + LIFT }]}>
+    <View role="status" style={[styles.place, { bottom: bottom + lift }]}>
       {notice && (
         <Glass style={styles.notice}>
           {notice.tone === 'error' && <Icon name="alert-circle" size={20} tone="red" />}

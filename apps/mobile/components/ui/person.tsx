@@ -20,25 +20,21 @@ export function Avatar({ name, size = 50 }: { name: string; size?: number }) {
 interface PersonRowProps {
   name: string;
   detail?: string;
-  /** Beside the name. */
-  badge?: ReactNode;
+
   /** At the right: a figure or a control. */
   children?: ReactNode;
   onPress?: () => void;
 }
 
-export function PersonRow({ name, detail, badge, children, onPress }: PersonRowProps) {
+export function PersonRow({ name, detail, children, onPress }: PersonRowProps) {
   const styles = useStyles();
   return (
     <Card onPress={onPress} style={styles.row}>
       <Avatar name={name} />
       <View style={styles.words}>
-        <View style={styles.nameLine}>
-          <Text weight="bold" numberOfLines={2} style={styles.name}>
-            {name}
-          </Text>
-          {badge}
-        </View>
+        <Text weight="bold" numberOfLines={2}>
+          {name}
+        </Text>
         <Detail text={detail} />
       </View>
       {children}
@@ -50,6 +46,4 @@ const useStyles = themedStyles((colors) => ({
   avatar: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.round, backgroundColor: colors.track },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingHorizontal: SPACE.lg },
   words: { flex: 1 },
-  nameLine: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  name: { flexShrink: 1 },
 }));

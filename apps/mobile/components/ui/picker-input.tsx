@@ -3,6 +3,7 @@ import dayjs from 'dayjs';
 import { Platform, StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/layout';
 import { useScheme } from '@/hooks/use-theme';
+import { timeOfDay } from '@/utils/words';
 import { useFieldStyles } from './field';
 import { Icon } from './icon';
 import { PICKER_FORMATS, type PickerInputProps } from './picker-input.types';
@@ -15,7 +16,8 @@ function momentOf({ mode, value, max }: PickerInputProps): Date {
     return dayjs(value || max)
       .hour(12)
       .toDate();
-  return value ? dayjs(`2000-01-15T${value}`).toDate() : new Date();
+  // A recent day with no change of the clocks: Hermes and the system's picker disagree on the zones of past years.
+  return value ? dayjs(`${dayjs().year()}-01-15T${value}`).toDate() : new Date();
 }
 
 /** The system's picker: in place on iOS, and as a dialog on Android. */
@@ -44,7 +46,7 @@ export function PickerInput(props: PickerInputProps) {
   const shown =
     mode === 'date'
       ? picker.value.toLocaleDateString(undefined, { day: 'numeric', month: 'short', year: 'numeric' })
-      : picker.value.toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
+      : timeOfDay(picker.value);
   // iOS's picker cannot be empty, so there the first tap gives it a value to show.
   const open = () => (Platform.OS === 'ios' ? choose(picker.value) : DateTimePickerAndroid.open(picker));
   return (

@@ -2,21 +2,20 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SPACE } from '@/constants/layout';
 import { themedStyles } from '@/hooks/use-theme';
-import { IconButton, type IconButtonProps } from './button';
 import { Text } from './text';
 
 interface SectionProps {
   title: string;
   /** A figure or remark at the right of the heading. */
   aside?: string;
-  action?: IconButtonProps;
+
   /** For ruled rows, which bring their own padding. */
   flush?: boolean;
   children?: ReactNode;
 }
 
 /** A heading on a thin rule, with what belongs under it. */
-export function Section({ title, aside, action, flush, children }: SectionProps) {
+export function Section({ title, aside, flush, children }: SectionProps) {
   const styles = useStyles();
   return (
     <View style={!flush && styles.spaced}>
@@ -29,7 +28,6 @@ export function Section({ title, aside, action, flush, children }: SectionProps)
             {aside}
           </Text>
         ) : null}
-        {action && <IconButton {...action} style={styles.action} />}
       </View>
       {children}
     </View>
@@ -48,5 +46,4 @@ const useStyles = themedStyles((colors) => ({
   },
   title: { flexGrow: 1, flexShrink: 1 },
   aside: { flexShrink: 1, textAlign: 'right' },
-  action: { marginVertical: -SPACE.sm, marginRight: -SPACE.sm },
 }));

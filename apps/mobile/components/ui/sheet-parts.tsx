@@ -6,7 +6,7 @@ import {
   type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useState, type ReactNode } from 'react';
-import { Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore, useStore } from 'zustand';
@@ -15,6 +15,7 @@ import { themedStyles } from '@/hooks/use-theme';
 import { IconButton } from './button';
 import { Glass } from './glass';
 import { Text } from './text';
+import { useDialogFocus } from './use-dialog-focus';
 
 /** A first guess at the footer's height, so that the usual sheet need not resize as it rises. */
 const ONE_BUTTON_FOOTER = 81;
@@ -33,6 +34,7 @@ export function createSheetParts(first: Frame) {
     const title = useStore(frame, (state) => state.title);
     const released = useStore(frame, (state) => state.released);
     const [gone, setGone] = useState(false);
+    const focus = useDialogFocus(!released);
 
     // The library leaves a sheet standing when its owner lets go before it has begun to rise.
     useEffect(() => {
@@ -43,7 +45,14 @@ export function createSheetParts(first: Frame) {
 
     if (gone) return null;
     return (
-      <View role="dialog" aria-modal aria-label={title} pointerEvents="box-none" style={StyleSheet.absoluteFill}>
+      <View
+        {...focus}
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        pointerEvents="box-none"
+        style={StyleSheet.absoluteFill}
+      >
         {children}
         {/* A second tap on Save must not land while the sheet sinks. */}
         {released && <View style={StyleSheet.absoluteFill} />}
@@ -80,8 +89,8 @@ export function createSheetParts(first: Frame) {
     const styles = useStyles();
     const { footer } = useStore(frame);
     const { bottom } = useSafeAreaInsets();
-    // The keyboard's height takes in the home bar on iOS, and leaves out the navigation bar on Android.
-    const covered = useKeyboardState((keyboard) => keyboard.isVisible) && Platform.OS === 'ios';
+    // The sheet rises by the keyboard and the home or navigation bar under it.
+    const covered = useKeyboardState((keyboard) => keyboard.isVisible);
     if (!footer) return null;
     return (
       <BottomSheetFooter {...props}>

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { MOTION, SPACE } from '@/constants/layout';
 import { confirmDiscard } from '@/store/confirmation';
+import { useCoverScreens } from './behind-sheets';
 import { createSheetParts } from './sheet-parts';
 import { useCloseRequest } from './use-close-request';
 
@@ -35,6 +36,7 @@ export function Sheet({ title, onClose, dirty, footer, children }: SheetProps) {
   // The library's own allowance for a footer is a padding, whose change a browser does not report as a new size.
   const footerHeight = useStore(frame, (state) => state.footerHeight);
   useCloseRequest(requestClose);
+  useCoverScreens();
 
   useEffect(() => {
     Keyboard.dismiss();

@@ -18,9 +18,14 @@ export function SubTabs<Value extends string>({ options, value, onChange }: SubT
   const [places, setPlaces] = useState<Partial<Record<Value, LayoutRectangle>>>({});
   const [rowWidth, setRowWidth] = useState(0);
   const place = places[value];
+  const { divider } = useColors();
 
   return (
-    <View role="tablist" style={styles.row} onLayout={(event) => setRowWidth(event.nativeEvent.layout.width)}>
+    <View
+      role="tablist"
+      style={[styles.row, { borderColor: divider }]}
+      onLayout={(event) => setRowWidth(event.nativeEvent.layout.width)}
+    >
       {options.map((option) => (
         <Touchable
           // A browser reports a new size but not a new position, so a wider row measures its tabs afresh.
@@ -59,9 +64,9 @@ function Underline({ left, width }: { left: number; width: number }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', justifyContent: 'space-around', columnGap: SPACE.xs },
+  row: { flexDirection: 'row', justifyContent: 'space-around', columnGap: SPACE.xs, borderBottomWidth: 1 },
   tab: { flexShrink: 1, justifyContent: 'center' },
   half: { flex: 1 },
   label: { textTransform: 'uppercase' },
-  underline: { position: 'absolute', bottom: 0, height: 2, borderRadius: RADIUS.round },
+  underline: { position: 'absolute', bottom: -1, height: 2, borderRadius: RADIUS.round },
 });

@@ -10,7 +10,7 @@ import { Field, useFieldStyles, type FieldProps } from './field';
 import { SheetInput } from './sheet-input';
 import { Text } from './text';
 
-export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style' | 'secureTextEntry'> {
+interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style' | 'secureTextEntry'> {
   /** Hides what is typed, with an eye to show it. */
   password?: boolean;
   hideLabel?: boolean;

@@ -3,7 +3,7 @@ import type { ColorName } from '@/constants/colors';
 import { FONTS, TYPE, type FontWeight, type TextVariant } from '@/constants/typography';
 import { useColors } from '@/hooks/use-theme';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   tone?: ColorName;
   weight?: FontWeight;

@@ -31,7 +31,6 @@ export interface Option<Value> {
   label: string;
   /** Read out in place of the label, such as "30 minutes" for "30". */
   spokenLabel?: string;
-  disabled?: boolean;
 }
 
 interface ToggleGroupProps<Value> {
@@ -63,7 +62,7 @@ export function ToggleGroup<Value extends string | number>(props: ToggleGroupPro
             aria-label={option.spokenLabel ?? option.label}
             selected={option.value === value}
             busy={option.value === busyValue}
-            disabled={disabled || option.disabled}
+            disabled={disabled}
             onPress={() => onChange(option.value)}
             style={[styles.toggle, columns !== undefined && { minWidth: `${100 / (columns + 1)}%` }]}
           />
@@ -75,5 +74,5 @@ export function ToggleGroup<Value extends string | number>(props: ToggleGroupPro
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  toggle: { flexGrow: 1, maxWidth: '100%' },
+  toggle: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: SPACE.sm },
 });

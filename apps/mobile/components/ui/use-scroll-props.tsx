@@ -12,8 +12,8 @@ export function useBottomClearance(): number {
   return use(BottomTabBarHeightContext) ?? bottom;
 }
 
-/** Spread on a list that fills a screen: its gutters, room for the bars below, and pull to refresh. */
-export function useScrollProps({ onRefresh, gap = SPACE.md }: { onRefresh?: () => unknown; gap?: number } = {}) {
+/** Spread on what scrolls and fills a screen: its gutters, room for the bars below, and pull to refresh. */
+export function useScrollProps(onRefresh?: () => unknown) {
   const colors = useColors();
   const online = useOnline();
   const clearance = useBottomClearance();
@@ -31,7 +31,6 @@ export function useScrollProps({ onRefresh, gap = SPACE.md }: { onRefresh?: () =
     tabIndex: Platform.OS === 'web' ? (0 as const) : undefined,
     contentContainerStyle: {
       flexGrow: 1,
-      gap,
       paddingHorizontal: SPACE.md as number,
       paddingTop: SPACE.sm,
       paddingBottom: clearance + SPACE.xxl,

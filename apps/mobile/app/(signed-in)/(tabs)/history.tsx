@@ -1,12 +1,12 @@
 import { localDateAt } from '@shot-analysis/core';
 import { router } from 'expo-router';
 import { useCallback, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { NoShots } from '@/components/history/no-shots';
 import { ProgressPanel } from '@/components/history/progress-panel';
 import { RangeFilter, rangeOf, type RangeChoice } from '@/components/history/range-filter';
 import { ShotCard } from '@/components/history/shot-card';
-import { Banner, Button, EmptyState, OfflineBanner, QueryState, Screen, useScrollProps } from '@/components/ui';
+import { Banner, Button, EmptyState, List, OfflineBanner, QueryState, Screen } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { useHistoryWithin } from '@/hooks/use-history';
 import { useNow } from '@/hooks/use-now';
@@ -15,15 +15,12 @@ import { useUser } from '@/store/session';
 
 const HOUR_MS = 3_600_000;
 
-const Separator = () => <View style={styles.separator} />;
-
 export default function HistoryScreen() {
   const today = localDateAt(useNow(HOUR_MS), useUser().timezone);
   const [dates, setDates] = useState<RangeChoice>(0);
   const range = rangeOf(dates, today);
   const { shots, query } = useHistoryWithin(range);
-  // A list cannot tell which row an offset inside a `gap` belongs to, and then draws every row above it.
-  const scroll = useScrollProps({ onRefresh: refreshAnalyses, gap: 0 });
+
   // While two shots are being chosen for Compare: the first of them, once it is chosen.
   const [choosing, setChoosing] = useState<{ first?: string } | null>(null);
   const scored = shots?.filter((shot) => shot.status === 'done');
@@ -40,10 +37,13 @@ export default function HistoryScreen() {
 
   const isEmpty = dates === 0 && shots?.length === 0;
   const header = (
-    <View style={styles.header}>
+    <>
       <OfflineBanner message="These are the shots saved on this device." />
       {!isEmpty && (
-        <ProgressPanel range={range} filter={<RangeFilter value={dates} today={today} onChange={setDates} />} />
+        // Out of the way while shots are chosen, and still mounted, so that it keeps what it plots.
+        <View style={choosing && styles.hidden}>
+          <ProgressPanel range={range} filter={<RangeFilter value={dates} today={today} onChange={setDates} />} />
+        </View>
       )}
       {!choosing && scored && scored.length > 1 && (
         <Button
@@ -54,7 +54,7 @@ export default function HistoryScreen() {
           onPress={() => setChoosing({})}
         />
       )}
-    </View>
+    </>
   );
   const noneInRange = (
     <EmptyState
@@ -75,31 +75,23 @@ export default function HistoryScreen() {
           />
         </View>
       )}
-      <FlatList
-        {...scroll}
+      <List
+        onRefresh={refreshAnalyses}
+        pages={query}
         data={choosing ? scored : shots}
         keyExtractor={(shot) => shot.id}
         renderItem={({ item }) => (
           <ShotCard analysis={item} selected={choosing ? choosing.first === item.id : undefined} onPress={press} />
         )}
-        ItemSeparatorComponent={Separator}
-        windowSize={7}
-        onEndReachedThreshold={3}
-        onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()}
+
         ListHeaderComponent={header}
         ListEmptyComponent={!shots ? <QueryState query={query} /> : isEmpty ? <NoShots /> : noneInRange}
-        ListFooterComponentStyle={styles.footer}
-        ListFooterComponent={
-          query.hasNextPage ? <QueryState query={{ ...query, refetch: query.fetchNextPage }} compact /> : null
-        }
       />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACE.md, paddingBottom: SPACE.md },
-  separator: { height: SPACE.md },
-  footer: { paddingTop: SPACE.md },
-  choosing: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm },
+  choosing: { paddingHorizontal: SPACE.md },
+  hidden: { display: 'none' },
 });

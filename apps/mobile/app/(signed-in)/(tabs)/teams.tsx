@@ -7,7 +7,7 @@ import { Button, EmptyState, Icon, OfflineBanner, PersonRow, QueryState, Screen 
 import { SPACE } from '@/constants/layout';
 import { useOnline } from '@/hooks/use-online';
 import { useTeams } from '@/hooks/use-teams';
-import { countOf } from '@/utils/training-words';
+import { countOf } from '@/utils/words';
 
 const openTeam = ({ id }: Team) => router.push(`/team/${id}`);
 
