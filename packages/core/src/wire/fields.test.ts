@@ -8,6 +8,7 @@ const problemWith = (input: unknown) => name.safeParse(input).error?.issues[0]?.
 
 test.each([
   [' Player\r\nOne\t', 'Player One'],
+  ['Player\u001bOne', 'Player One'],
   ['\u202aPlayer One\u202c ', 'Player One'],
   ['⛹🏽‍♀️ 李', '⛹🏽‍♀️ 李'],
   ['🏀'.repeat(40), '🏀'.repeat(40)],

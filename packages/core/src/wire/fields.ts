@@ -25,14 +25,15 @@ const UNSTORABLE = /[\0\p{Surrogate}]/u;
 const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}]/u;
 /** These come along when a name is pasted, and turn the words around it back to front. */
 const DIRECTION_CONTROLS = /[\u202a-\u202e\u2066-\u2069]/g;
-const LINE_BREAKS_AND_TABS = /[\t-\r\u0085\u2028\u2029]+/g;
+/** Line breaks, tabs and a terminal's escapes. NUL is left to be refused. */
+const CONTROLS = /(?:(?!\0)[\p{Cc}\u2028\u2029])+/gu;
 
 export function isBlank(text: string): boolean {
   return !VISIBLE.test(text);
 }
 
 function asOneLine(text: string): string {
-  const line = text.replace(DIRECTION_CONTROLS, '').replace(LINE_BREAKS_AND_TABS, ' ').trim();
+  const line = text.replace(DIRECTION_CONTROLS, '').replace(CONTROLS, ' ').trim();
   return isBlank(line) ? '' : line;
 }
 
