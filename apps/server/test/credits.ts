@@ -3,6 +3,9 @@ import { queueAnalysis } from '../src/analyses/confirm.ts';
 import { analyses } from '../src/analyses/tables.ts';
 import { onlyRow } from '../src/platform/database.ts';
 import type { Services } from '../src/platform/services.ts';
+import { succeeded, type ApiClient } from './api-client.ts';
+
+export const creditsOf = (user: ApiClient) => succeeded(user.get('/me/credits'));
 
 /** An upload that is ready to be queued. It has no file, so no worker may be running. */
 export async function insertUpload({ db, clock }: Services, userId: string): Promise<string> {

@@ -3,8 +3,8 @@ import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { buyProduct } from '../../test/analyses.ts';
 import { succeeded } from '../../test/api-client.ts';
-import { spendCredits, unbalancedAccounts } from '../../test/credits.ts';
-import { startTestServer, type TestServer, type TestUser } from '../../test/test-server.ts';
+import { creditsOf, spendCredits, unbalancedAccounts } from '../../test/credits.ts';
+import { startTestServer, type TestServer } from '../../test/test-server.ts';
 import { purchases } from './tables.ts';
 
 let server: TestServer;
@@ -15,7 +15,6 @@ afterAll(async () => {
   await server.stop();
 });
 
-const creditsOf = (user: TestUser) => succeeded(user.get('/me/credits'));
 const receiptFor = (productId: string) => ({ productId, storeTransactionId: crypto.randomUUID() });
 const onDay = (day: string) => expect.stringContaining(day);
 

@@ -3,7 +3,7 @@ import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest'
 import { buyProduct, uploadClip } from '../../test/analyses.ts';
 import { succeeded } from '../../test/api-client.ts';
 import { statusOf } from '../../test/credit-model/world.ts';
-import { insertUpload, spendCredits, unbalancedAccounts } from '../../test/credits.ts';
+import { creditsOf, insertUpload, spendCredits, unbalancedAccounts } from '../../test/credits.ts';
 import { startTestServer, type TestServer, type TestUser } from '../../test/test-server.ts';
 import { queueAnalysis } from '../analyses/confirm.ts';
 import { failAnalysis } from '../analyses/settle.ts';
@@ -18,7 +18,6 @@ afterAll(async () => {
   await server.stop();
 });
 
-const creditsOf = (user: TestUser) => succeeded(user.get('/me/credits'));
 const times = <Result>(count: number, act: () => Promise<Result>) => Promise.all(Array.from({ length: count }, act));
 const fail = (user: TestUser, id: string) =>
   failAnalysis(server.services, { id, userId: user.id }, { errorCode: 'timed_out', message: 'Too slow.' });

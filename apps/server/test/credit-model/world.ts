@@ -85,7 +85,7 @@ export class World {
       // Grants are spent in the order of joining, so no two stays may begin at the same moment.
       this.now++;
       const coach = this.pick(this.users);
-      const team = new ModelTeam((await createTeam(this.services, coach.id, 'Team')).id, coach);
+      const team = new ModelTeam((await createTeam(this.services, coach.id, { name: 'Team' })).id, coach);
       coach.stays.push({ team, grant: 0 });
       this.teams.push(team);
     }
