@@ -24,6 +24,8 @@ export async function writeBackup(services: Services, folder: string): Promise<M
     // Held until the copy is done, so that a video deleted meanwhile is still there for the records that name it.
     await connection.query('select pg_advisory_lock($1)', [FILE_REMOVAL_LOCK]);
     await connection.query('begin isolation level repeatable read');
+    // This transaction only holds the snapshot open, for as long as the dump takes.
+    await connection.query('set local idle_in_transaction_session_timeout = 0');
     const moment = await connection.query<{ snapshot: string; migrations: number }>(
       'select pg_export_snapshot() as snapshot, count(*)::int as migrations from drizzle.__drizzle_migrations',
     );

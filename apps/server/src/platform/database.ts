@@ -18,7 +18,16 @@ const TRANSACTION_ATTEMPTS = 4;
 
 /** Connects, and brings the schema up to date. */
 export async function openDatabase(url: string, log: Log): Promise<Database> {
-  const pool = new pg.Pool({ connectionString: url, max: 12, connectionTimeoutMillis: 15_000 });
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: 12,
+    connectionTimeoutMillis: 15_000,
+    // A machine that loses power closes no connection. Without these, a query would wait for ever for such a database,
+    // and the database would keep such a client's row locks for hours.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 15_000,
+    onConnect: (client) => client.query(`set idle_in_transaction_session_timeout = '30s'`),
+  });
   // A lost connection fails its queries; unheard, its error event would also end the process.
   const noteLostConnection = (err: Error) => log.warn({ err }, 'database connection lost');
   pool.on('error', noteLostConnection);

@@ -8,7 +8,8 @@ export function diskStorage(root: string): Storage {
       const path = join(root, key);
       await mkdir(dirname(path), { recursive: true, mode: 0o700 });
       await copyFile(localPath, path);
-      await Promise.all([flush(path), flush(dirname(path))]);
+      // The root too, since the file's folder may be new.
+      await Promise.all([path, dirname(path), root].map(flush));
     },
     read: async (key, range) => (await open(join(root, key))).createReadStream(range),
     remove: (key) => rm(join(root, key), { force: true }),
