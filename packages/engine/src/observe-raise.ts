@@ -1,8 +1,9 @@
 import { followBall, type BallFinding, type NoShotReason } from './ball/index.ts';
 import type { BallTrack, Point, ShotObservation } from './observation.ts';
 import type { ArmRaise } from './people/arm-raises.ts';
-import { findPoses, withSharperArms, type PosedFrames } from './people/dense-poses.ts';
+import { findPoses, type PosedFrames } from './people/dense-poses.ts';
 import { scalePose } from './people/move-pose.ts';
+import { startSharpeningArms } from './people/sharper-arms.ts';
 import { showsShootingMotion } from './people/shooting-motion.ts';
 import { holdsWholeShot, withShotWindow, type ShotWindow } from './people/shot-window.ts';
 import { mean, median } from './body/signal.ts';
@@ -20,12 +21,14 @@ export async function observeRaise(
   mayMove = true,
 ): Promise<ShotObservation | NoShotReason> {
   const seen = await withShotWindow(clip, raise, async (window) => {
-    const { finding, ...posed } = await watch(clip, window);
+    const posed = await findPoses(window, clip.signal);
+    const withSharperArms = await startSharpeningArms(window, posed, clip.signal);
+    const finding = findBall(posed);
     if (!finding.released) return finding.reason;
     // The ball knows the moment and the pace better than the scan did, above all in slow motion.
     const shot = { topSec: finding.releaseSec, slowness: finding.timeScale ? 1 / finding.timeScale : raise.slowness };
     if (mayMove && !holdsWholeShot(raise, shot, clip.info.durationSec)) return { betterRaise: { ...raise, ...shot } };
-    const sharper = await withSharperArms(window, posed, finding.releaseSec, shot.slowness, clip.signal);
+    const sharper = await withSharperArms(finding.releaseSec, shot.slowness);
     return toObservation(clip, raise, window, { ...posed, poses: sharper }, finding);
   });
   if (typeof seen === 'string' || !('betterRaise' in seen)) return seen;
@@ -36,7 +39,7 @@ export async function observeRaise(
 /** When a ball left the hand in this raise, or null if none was seen to. */
 export function releaseIn(clip: Clip, raise: ArmRaise): Promise<number | null> {
   return withShotWindow(clip, raise, async (window) => {
-    const { finding } = await watch(clip, window);
+    const finding = findBall(await findPoses(window, clip.signal));
     return finding.released ? finding.releaseSec : null;
   });
 }
@@ -47,18 +50,16 @@ export function releaseIn(clip: Clip, raise: ArmRaise): Promise<number | null> {
  */
 export function alsoShoots(clip: Clip, raise: ArmRaise): Promise<boolean> {
   return withShotWindow(clip, raise, async (window) => {
-    const { poses, finding } = await watch(clip, window);
+    const posed = await findPoses(window, clip.signal);
+    const finding = findBall(posed);
     if (finding.released) return true;
     const liftedBall = finding.reason === 'never_left_hands' || finding.reason === 'no_headroom';
-    return liftedBall && showsShootingMotion(poses, raise.slowness);
+    return liftedBall && showsShootingMotion(posed.poses, raise.slowness);
   });
 }
 
-async function watch({ signal }: Clip, window: ShotWindow) {
-  const { frames, poses } = await findPoses(window, signal);
-  const finding: BallFinding =
-    poses.length < MIN_POSES ? { released: false, reason: 'no_ball' } : followBall({ frames, poses });
-  return { frames, poses, finding };
+function findBall(posed: PosedFrames): BallFinding {
+  return posed.poses.length < MIN_POSES ? { released: false, reason: 'no_ball' } : followBall(posed);
 }
 
 function toObservation(

@@ -56,7 +56,10 @@ export function makeStills(frames: readonly Frame[], poses: readonly ShooterPose
     const body = bodies[index]!.map((landmark) => ({ ...landmark, ...fromFrame({ step, shift }, landmark) }));
     return {
       sec: frame.sec,
-      picture: Math.hypot(shift.x, shift.y) < UNNOTICED_SHIFT * step ? thumbnails[index]! : shrink(frame, step, shift),
+      picture:
+        Math.hypot(shift.x, shift.y) < UNNOTICED_SHIFT * step
+          ? thumbnails[index]!
+          : shrink(frame, step, shift, thumbnails[index]),
       wrists: WRISTS.map((wrist) => ({ x: body[wrist]!.x, y: body[wrist]!.y })),
       shoulders: between(body, SHOULDERS),
       shoulderWidth: distance(body[SHOULDERS[0]]!, body[SHOULDERS[1]]!),

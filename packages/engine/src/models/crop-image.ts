@@ -21,6 +21,11 @@ export function toPicture(crop: Crop, spot: Point): Point {
   return { x: crop.x + offset.x * crop.side, y: crop.y + offset.y * crop.side };
 }
 
+const RED_AND_BLUE = 0xff00ff;
+const GREEN = 0xff00;
+/** 256 times the value that lies `share` 256ths of the way from `from` to `to`. */
+const blend = (from: number, to: number, share: number) => ((from << 8) + Math.imul(to - from, share)) | 0;
+
 /**
  * Samples a crop bilinearly into the three square planes of `image`, with values from `black` to 1. What lies outside
  * the picture is black.
@@ -30,6 +35,7 @@ export function drawCrop({ rgb, width, height }: Frame, crop: Crop, image: Float
   const size = Math.sqrt(plane) | 0;
   const { x: stepX, y: stepY } = toPictureAxes(crop, { x: crop.side / size, y: 0 });
   const stride = 3 * width;
+  const words = new DataView(rgb.buffer, rgb.byteOffset, rgb.length);
   const gain = (1 - black) / 255 / 256 ** 2;
   image.fill(black);
   for (let row = 0, out = 0; row < size; row++) {
@@ -38,18 +44,21 @@ export function drawCrop({ rgb, width, height }: Frame, crop: Crop, image: Float
     let y = start.y - 0.5;
     for (let column = 0; column < size; column++, out++, x += stepX, y += stepY) {
       if (!(x >= 0 && y >= 0 && x < width - 1 && y < height - 1)) continue;
-      // Whole-number weights in 256ths are much faster than fractions.
       const right = ((x * 256) | 0) & 255;
       const down = ((y * 256) | 0) & 255;
-      const lowerRight = right * down;
-      const upperRight = (right << 8) - lowerRight;
-      const lowerLeft = (down << 8) - lowerRight;
-      const upperLeft = 65536 - upperRight - lowerLeft - lowerRight;
       const corner = (y | 0) * stride + 3 * (x | 0);
-      for (let at = corner, to = out; at < corner + 3; at++, to += plane) {
-        const upper = rgb[at]! * upperLeft + rgb[at + 3]! * upperRight;
-        image[to] = black + gain * (upper + rgb[at + stride]! * lowerLeft + rgb[at + stride + 3]! * lowerRight);
-      }
+      // Weights in whole 256ths let one multiplication serve red and blue, and each pixel is read as one word.
+      const upperLeft = words.getInt32(corner, true);
+      const upperRight = words.getInt32(corner + 2, true) >> 8;
+      const lowerLeft = words.getInt32(corner + stride, true);
+      const lowerRight = words.getInt32(corner + stride + 2, true) >> 8;
+      const upper = blend(upperLeft & RED_AND_BLUE, upperRight & RED_AND_BLUE, right);
+      const lower = blend(lowerLeft & RED_AND_BLUE, lowerRight & RED_AND_BLUE, right);
+      const upperGreen = blend(upperLeft & GREEN, upperRight & GREEN, right) >> 8;
+      const lowerGreen = blend(lowerLeft & GREEN, lowerRight & GREEN, right) >> 8;
+      image[out] = black + gain * blend(upper & 0xffff, lower & 0xffff, down);
+      image[out + plane] = black + gain * blend(upperGreen, lowerGreen, down);
+      image[out + 2 * plane] = black + gain * blend(upper >>> 16, lower >>> 16, down);
     }
   }
 }

@@ -1,24 +1,45 @@
 // One inference thread. It is JavaScript because Node 20 starts a worker without its parent's TypeScript loader.
 import { on } from 'node:events';
-import { parentPort } from 'node:worker_threads';
+import { MessageChannel, parentPort, workerData as desks } from 'node:worker_threads';
 
-// Without a memory pattern, a session holds one set of working buffers rather than two.
+// Without an arena each, the thread's sessions take turns in the same working memory.
 const SESSION_OPTIONS = {
+  intraOpNumThreads: 1,
+  enableCpuMemArena: false,
   enableMemPattern: false,
   logSeverityLevel: 3,
-  extra: { session: { force_spinning_stop: '1' } },
 };
 
 const { InferenceSession, Tensor } = await import('onnxruntime-node');
-const sessions = new Map();
+const models = new Map();
+// A buffer sent to a closed port is freed at once. Left to the garbage collector, tens of megabytes would pile up.
+const { port1: bin } = new MessageChannel();
+bin.close();
 
-for await (const [{ modelPath, cores, image }] of on(parentPort, 'message')) {
-  if (!sessions.has(modelPath)) {
-    sessions.set(modelPath, await InferenceSession.create(modelPath, { ...SESSION_OPTIONS, intraOpNumThreads: cores }));
+async function load(modelPath) {
+  const session = await InferenceSession.create(modelPath, SESSION_OPTIONS);
+  const blank = (shape) => new Tensor(new Float32Array(shape.reduce((size, length) => size * length)), shape);
+  const inputs = Object.fromEntries(session.inputMetadata.map(({ name, shape }) => [name, blank(shape)]));
+  models.set(modelPath, { session, inputs });
+  return { session, inputs };
+}
+
+// ONNX Runtime takes no shared memory, so the inputs are copied off the desk and the outputs back over them.
+// Both lie one after another, in the model's order.
+for await (const [{ modelPath, deskIndex }] of on(parentPort, 'message')) {
+  const { session, inputs } = models.get(modelPath) ?? (await load(modelPath));
+  const desk = desks[deskIndex];
+  let read = 0;
+  for (const { data } of Object.values(inputs)) data.set(desk.subarray(read, (read += data.length)));
+
+  const outputs = await session.run(inputs);
+  const places = {};
+  let written = 0;
+  for (const name of session.outputNames) {
+    const { data } = outputs[name];
+    desk.set(data, written);
+    places[name] = [written, (written += data.length)];
+    bin.postMessage(null, [data.buffer]);
   }
-  const side = Math.sqrt(image.length / 3);
-  const results = await sessions.get(modelPath).run({ image: new Tensor(image, [1, 3, side, side]) });
-  const outputs = Object.fromEntries(Object.entries(results).map(([name, tensor]) => [name, tensor.data]));
-  // The input goes back to be filled again.
-  parentPort.postMessage({ outputs, image }, [image.buffer, ...Object.values(outputs).map((data) => data.buffer)]);
+  parentPort.postMessage(places);
 }

@@ -31,7 +31,11 @@ it('carries on after more jobs are called off than it can hold', async () => {
   const callOff = () => {
     throw new Error('Called off');
   };
-  const runs = await Promise.allSettled(Array.from({ length: 9 }, () => runModel('lite', callOff)));
+  const runs = await Promise.allSettled(
+    Array.from({ length: 9 }, () => runModel('lite', { draw: callOff, read() {} })),
+  );
   expect(runs.filter(({ status }) => status === 'rejected')).toHaveLength(9);
-  expect((await runModel('lite', (image) => image.fill(0))).landmarks).toHaveLength(195);
+  expect(await runModel('lite', { draw: (image) => image.fill(0), read: ({ landmarks }) => landmarks.length })).toBe(
+    195,
+  );
 });

@@ -6,10 +6,16 @@ import { drawnFrame } from '../../test-support/drawn-frame.ts';
 import { liteRtModel } from '../../test-support/litert.ts';
 import { DETECTOR_INPUT_PX, POSE_INPUT_PX } from './catalogue.ts';
 import { drawCrop } from './crop-image.ts';
-import { cachedOnnxPath } from './model-cache.ts';
+import { cachedOnnxPaths } from './model-cache.ts';
 import { runModel } from './run-model.ts';
 
 const { frame, crop } = drawnFrame({}, 1.3);
+
+const outputsOf = (name, image: Float32Array) =>
+  runModel(name, {
+    draw: (input) => input.set(image),
+    read: (outputs) => Object.fromEntries(Object.entries(outputs).map(([output, values]) => [output, values.slice()])),
+  });
 
 function largestGap(ours: Float32Array, theirs: Float32Array) {
   expect(ours).toHaveLength(theirs.length);
@@ -20,7 +26,7 @@ describe('a converted model answers as LiteRT.js does', () => {
   it.each(['lite', 'full', 'heavy'] as const)('pose, %s', async (name) => {
     const image = new Float32Array(3 * POSE_INPUT_PX ** 2);
     drawCrop(frame, crop, image);
-    const ours = await runModel(name, (input) => input.set(image));
+    const ours = await outputsOf(name, image);
     const theirs = await (await liteRtModel(name))(image);
     const area = ours.heatmap.length / 39;
     const planarHeatmap = ours.heatmap.map((_, at) => theirs.Identity_3![(at % area) * 39 + Math.floor(at / area)]!);
@@ -35,7 +41,7 @@ describe('a converted model answers as LiteRT.js does', () => {
   it('the detector, whose weights are sparse', async () => {
     const image = new Float32Array(3 * DETECTOR_INPUT_PX ** 2);
     drawCrop(frame, crop, image, -1);
-    const ours = await runModel('detector', (input) => input.set(image));
+    const ours = await outputsOf('detector', image);
     const theirs = await (await liteRtModel('detector'))(image);
     // Far from anyone the logits run into the thousands, where only their sign matters.
     const bounded = (logits: Float32Array) => logits.map(Math.tanh);
@@ -50,7 +56,7 @@ describe('the model cache', () => {
   const { pathOf } = clipFolder();
 
   it('ends a race with one whole file, which it then reuses', async () => {
-    const convert = () => cachedOnnxPath('lite', pathOf('cache'));
+    const convert = async () => (await cachedOnnxPaths('lite', pathOf('cache')))[0];
     const [path, rival] = await Promise.all([convert(), convert()]);
     const written = statSync(path).mtimeMs;
 

@@ -1,3 +1,4 @@
+import type { Stage, Tensors } from './catalogue.ts';
 import { OnnxGraph } from './onnx-graph.ts';
 import { readTflite, type Table, type TfliteModel, type TfliteOperator } from './read-tflite.ts';
 
@@ -31,14 +32,17 @@ const TRANSLATORS: Record<number, (step: Step) => string> = {
 };
 
 /**
- * Converts a model, keeping only what the named outputs need. `outputs` maps each new name to the TFLite one.
+ * Converts a stage of a model, keeping only what its outputs need.
  * Pictures, the input (`image`) among them, become channels-first, which is the layout ONNX Runtime is fast in.
  */
-export function tfliteToOnnx(bytes: Uint8Array, outputs: Record<string, string>): Uint8Array {
+export function tfliteToOnnx(bytes: Uint8Array, { inputs: namedInputs, outputs }: Stage): Uint8Array {
   const model = readTflite(bytes);
   const graph = new OnnxGraph();
   const producers = new Map(model.operators.map((operator) => [operator.output, operator]));
-  const converted = new Map([[model.input, 'image']]);
+  const find = (tensors: Tensors) =>
+    new Map(Object.entries(tensors).map(([ours, name]) => [tensorNamed(model, name), ours]));
+  const [starts, ends] = [namedInputs ? find(namedInputs) : new Map([[model.input, 'image']]), find(outputs)];
+  const converted = new Map(starts);
 
   // Dequantize and densify only unpack a constant, which the reader has done already.
   const constantAt = (tensor: number): Float32Array =>
@@ -64,17 +68,15 @@ export function tfliteToOnnx(bytes: Uint8Array, outputs: Record<string, string>)
     });
   };
 
-  const outputShapes = Object.entries(outputs).map(([name, tfliteName]) => {
-    const tensor = tensorNamed(model, tfliteName);
-    graph.node('Identity', [valueAt(tensor)], {}, name);
-    return [name, channelsFirst(model.tensors[tensor]!.shape)] as const;
-  });
-  return graph.encode({ image: channelsFirst(model.tensors[model.input]!.shape) }, Object.fromEntries(outputShapes));
+  for (const [tensor, name] of ends) graph.node('Identity', [valueAt(tensor)], {}, name);
+  const shapesOf = (tensors: Map<number, string>) =>
+    Object.fromEntries([...tensors].map(([tensor, name]) => [name, channelsFirst(model.tensors[tensor]!.shape)]));
+  return graph.encode(shapesOf(starts), shapesOf(ends));
 }
 
 function tensorNamed(model: TfliteModel, name: string): number {
   const tensor = model.tensors.findIndex((candidate) => candidate.name === name);
-  if (tensor < 0) throw new Error(`The TFLite model has no output ${name}`);
+  if (tensor < 0) throw new Error(`The TFLite model has no tensor ${name}`);
   return tensor;
 }
 

@@ -9,9 +9,6 @@ import { mean } from '../body/signal.ts';
 /** Real seconds around the top of the raise in which every frame gets a pose. Further out, little moves quickly. */
 const QUICK_PART = { before: 0.6, after: 0.5 };
 const SLOW_PART_GAP_SEC = 0.055;
-/** Real seconds around the release in which the arms are worth the heavy model, at five times the cost. */
-const ARMS_PART = { before: 0.4, after: 0.2 };
-const ARM_LANDMARKS = { first: 13, last: 22 };
 const CROP_SPREAD_SEC = 0.08;
 
 export interface PosedFrames {
@@ -52,40 +49,30 @@ export async function findPoses(window: ShotWindow, signal?: AbortSignal): Promi
   return { frames, poses: [...first, ...second].sort((a, b) => a.sec - b.sec) };
 }
 
-/** The poses with their arms, from the lift to the finish, taken from the heavy model, which loses them less behind the ball. */
-export async function withSharperArms(
-  window: ShotWindow,
-  { frames: allFrames, poses }: PosedFrames,
-  releaseSec: number,
+export async function posesOn(
+  frames: Frame[],
+  guide: Track,
   slowness: number,
-  signal?: AbortSignal,
+  mirrored: boolean,
+  settings: PoseSettings,
 ) {
-  const frames = within(allFrames, releaseSec, ARMS_PART, slowness).filter((frame) =>
-    poses.some(({ sec }) => sec === frame.sec),
-  );
-  const sharper = await posesOn(frames, poses, slowness, facesLeft(window.scanned), { model: 'heavy', signal });
-  const takeArms = <T>(body: T[], arms: T[]) =>
-    body.map((point, index) => (index >= ARM_LANDMARKS.first && index <= ARM_LANDMARKS.last ? arms[index]! : point));
-  return poses.map((pose) => {
-    const sharp = sharper.find(({ sec }) => sec === pose.sec);
-    if (!sharp) return pose;
-    return { ...pose, landmarks: takeArms(pose.landmarks, sharp.landmarks), world: takeArms(pose.world, sharp.world) };
-  });
-}
-
-async function posesOn(frames: Frame[], guide: Track, slowness: number, mirrored: boolean, settings: PoseSettings) {
   const cropFor = ({ sec }: Frame) => ({ ...cropAt(guide, sec, CROP_SPREAD_SEC * slowness), mirrored });
   const poses = await Promise.all(frames.map((frame) => estimatePose(frame, cropFor(frame), settings)));
   return poses.filter(showsPerson);
 }
 
-function within(frames: Frame[], sec: number, part: { before: number; after: number }, slowness: number): Frame[] {
+export function within(
+  frames: Frame[],
+  sec: number,
+  part: { before: number; after: number },
+  slowness: number,
+): Frame[] {
   return frames.filter(
     (frame) => frame.sec >= sec - part.before * slowness && frame.sec <= sec + part.after * slowness,
   );
 }
 
 /** A shooter who faces left is shown to the model mirrored, so that a clip and its mirror image score the same. */
-function facesLeft(track: Track): boolean {
+export function facesLeft(track: Track): boolean {
   return mean(track.map(({ landmarks }) => landmarks[NOSE]!.x - between(landmarks, EARS).x)) < 0;
 }

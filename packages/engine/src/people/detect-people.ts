@@ -1,4 +1,4 @@
-import { DETECTOR_INPUT_PX } from '../models/catalogue.ts';
+import { DETECTOR_INPUT_PX, type ModelOutputs } from '../models/catalogue.ts';
 import { drawCrop, toPicture, type Crop } from '../models/crop-image.ts';
 import { runModel } from '../models/run-model.ts';
 import type { Frame } from '../video/frame.ts';
@@ -30,8 +30,14 @@ export interface Detection {
 }
 
 /** Where people may stand in one tile of a frame, the likeliest first. */
-export async function detectPeople(frame: Frame, tile: Crop): Promise<Detection[]> {
-  const { boxes, scores } = await runModel('detector', (image) => drawCrop(frame, tile, image, BLACK));
+export function detectPeople(frame: Frame, tile: Crop): Promise<Detection[]> {
+  return runModel('detector', {
+    draw: (image) => drawCrop(frame, tile, image, BLACK),
+    read: (outputs) => readDetections(outputs, tile),
+  });
+}
+
+function readDetections({ boxes, scores }: ModelOutputs<'detector'>, tile: Crop): Detection[] {
   const detections = ANCHORS.flatMap((anchor, index) => {
     const score = sigmoid(scores[index]!);
     if (score < MIN_SCORE) return [];

@@ -1,4 +1,4 @@
-import { HEATMAP_PX, POSE_INPUT_PX, type PoseModel } from '../models/catalogue.ts';
+import { HEATMAP_PX, POSE_INPUT_PX, type ModelOutputs, type PoseModel } from '../models/catalogue.ts';
 import { drawCrop, toPicture, toPictureAxes, type Crop } from '../models/crop-image.ts';
 import { runModel } from '../models/run-model.ts';
 import type { Landmark, Point, Point3 } from '../observation.ts';
@@ -41,11 +41,17 @@ const OPPOSITE = Array.from({ length: BODY_LANDMARKS }, (_, index) =>
   index < 7 ? [0, 4, 5, 6, 1, 2, 3][index]! : index + (index % 2 === 1 ? 1 : -1),
 );
 
-export async function estimatePose(frame: Frame, crop: Crop, settings: PoseSettings): Promise<Pose> {
-  const outputs = await runModel(settings.model, (image) => {
-    settings.signal?.throwIfAborted();
-    drawCrop(frame, crop, image);
+export function estimatePose(frame: Frame, crop: Crop, { model, signal }: PoseSettings): Promise<Pose> {
+  return runModel(model, {
+    draw(image) {
+      signal?.throwIfAborted();
+      drawCrop(frame, crop, image);
+    },
+    read: (outputs) => readPose(outputs, crop, frame.sec),
   });
+}
+
+function readPose(outputs: ModelOutputs<PoseModel>, crop: Crop, sec: number): Pose {
   const value = (landmark: number, part: number) => outputs.landmarks[landmark * VALUES_PER_LANDMARK + part]!;
   const spots = Array.from({ length: TOP_POINT + 1 }, (_, landmark) => {
     const regressed = { x: value(landmark, 0) / POSE_INPUT_PX, y: value(landmark, 1) / POSE_INPUT_PX };
@@ -54,7 +60,7 @@ export async function estimatePose(frame: Frame, crop: Crop, settings: PoseSetti
   const locate = (landmark: number) => toPicture(crop, spots[landmark]!);
   const order = crop.mirrored ? OPPOSITE : [...OPPOSITE.keys()];
   return {
-    sec: frame.sec,
+    sec,
     presence: outputs.presence[0]!,
     clarity: mean(MAIN_JOINTS.map((joint) => spots[joint]!.heat)),
     crop: bodyCrop(locate(HIPS_POINT), locate(TOP_POINT)),

@@ -1,6 +1,6 @@
-import { Readable } from 'node:stream';
 import type { Crop } from '../models/crop-image.ts';
 import { brightnessOf } from '../video/brightness.ts';
+import { withFrameMemory } from '../video/frame-memory.ts';
 import type { Frame, Size } from '../video/frame.ts';
 import { readFrames, scaledSize, type Clip } from '../video/read-frames.ts';
 import { UnreadableVideoError } from '../video/unreadable-video.ts';
@@ -20,8 +20,6 @@ const EFFORTS = {
 const SWEEPS = [{}, { turn: Math.PI / 2 }, { turn: -Math.PI / 2 }, { share: 0.35 }];
 /** Sweeps cost the most, so a long clip spreads this many over its length. */
 const MAX_SWEEPS = 12;
-/** ffmpeg decodes this far ahead while the models work. */
-const FRAMES_AHEAD = 6;
 /** A short clip is scanned more densely, since it costs little. */
 const FEWEST_FRAMES = 20;
 /** A real person is this clear in at least a few frames; a pattern that fooled the model is not. */
@@ -44,18 +42,16 @@ export async function scanPeople(clip: Clip, effort: Effort, onProgress?: (share
 
   let brightness = 0;
   let previous: Frame | undefined;
-  const frames = readFrames(clip, {
-    size,
-    minGapSec: Math.min(gapSec, info.durationSec / FEWEST_FRAMES),
-    hurried: effort === 'quick',
+  const minGapSec = Math.min(gapSec, info.durationSec / FEWEST_FRAMES);
+  await withFrameMemory(async (allocate) => {
+    for await (const frame of readFrames(clip, { size, minGapSec, hurried: effort === 'quick', allocate })) {
+      if (previous) motion.add(previous, frame, tracker.crops);
+      await tracker.advance(frame, tilesAt(frame.sec, tracker.seesSomeone));
+      previous = frame;
+      brightness = Math.max(brightness, brightnessOf(frame));
+      onProgress?.(frame.sec / info.durationSec);
+    }
   });
-  for await (const frame of Readable.from(frames, { highWaterMark: FRAMES_AHEAD }) as AsyncIterable<Frame>) {
-    if (previous) motion.add(previous, frame, tracker.crops);
-    await tracker.advance(frame, tilesAt(frame.sec, tracker.seesSomeone));
-    previous = frame;
-    brightness = Math.max(brightness, brightnessOf(frame));
-    onProgress?.(frame.sec / info.durationSec);
-  }
   if (!previous) throw new UnreadableVideoError('damaged');
   const people = tracker.tracks
     .filter((track) => track.filter(({ clarity }) => clarity >= REAL_PERSON.clarity[model]).length >= REAL_PERSON.poses)

@@ -1,4 +1,5 @@
 import type { Point } from '../observation.ts';
+import { FRAME_MEMORY_BYTES, withFrameMemory, type Allocate } from '../video/frame-memory.ts';
 import type { Box, Frame, Size } from '../video/frame.ts';
 import { readFrames, scaledSize, turnedSize, type Clip } from '../video/read-frames.ts';
 import { withoutRepeats } from '../video/repeated-frames.ts';
@@ -30,10 +31,6 @@ const FRAMES_PER_SEC = 30;
 const MAX_STATURE_PX = 264;
 /** Statures around the hips, with room for the first part of the flight. */
 const ROOM = { sideways: 2, above: 2, below: 0.8 };
-const MAX_WINDOW_BYTES = 100 * 2 ** 20;
-
-/** One block serves every window in turn, since the garbage collector would let several pile up. */
-const spareBlocks: Uint8Array[] = [];
 
 /** Whether a window around this raise would hold all of a shot, or all that the clip has of it. */
 export function holdsWholeShot(
@@ -58,16 +55,11 @@ function spanOf(
 }
 
 /** Opens a window and lends it to `use`. The frames' memory is reused afterwards. */
-export async function withShotWindow<T>(clip: Clip, raise: ArmRaise, use: (window: ShotWindow) => Promise<T>) {
-  const block = spareBlocks.pop() ?? new Uint8Array(MAX_WINDOW_BYTES);
-  try {
-    return await use(openWindow(clip, raise, block));
-  } finally {
-    if (spareBlocks.length === 0) spareBlocks.push(block);
-  }
+export function withShotWindow<T>(clip: Clip, raise: ArmRaise, use: (window: ShotWindow) => Promise<T>) {
+  return withFrameMemory((allocate) => use(openWindow(clip, raise, allocate)));
 }
 
-function openWindow(clip: Clip, raise: ArmRaise, block: Uint8Array): ShotWindow {
+function openWindow(clip: Clip, raise: ArmRaise, allocate: Allocate): ShotWindow {
   const { info } = clip;
   const { topSec, slowness, quarterTurns } = raise;
   const span = spanOf(raise, SPAN_SEC, info.durationSec);
@@ -76,15 +68,11 @@ function openWindow(clip: Clip, raise: ArmRaise, block: Uint8Array): ShotWindow 
 
   const picture = turnedSize(info, quarterTurns);
   const area = areaAround(raise, span, picture);
-  const affordable = Math.sqrt(block.length / frameCount / (3 * area.width * area.height));
+  const affordable = Math.sqrt(FRAME_MEMORY_BYTES / frameCount / (3 * area.width * area.height));
   const size = scaledSize(info, Math.min(1, MAX_STATURE_PX / raise.stature, affordable));
   const zoom = size.width / info.width;
   const cut = evenBox(area, zoom, turnedSize(size, quarterTurns));
 
-  let used = 0;
-  // Uneven frame rates can put more frames in the span than the mean rate promised.
-  const allocate = (bytes: number) =>
-    used + bytes <= block.length ? block.subarray(used, (used += bytes)) : new Uint8Array(bytes);
   const minGapSec = (everyNth - 0.4) / info.fps;
   const frames = readFrames(clip, { size, quarterTurns, cut, span, minGapSec, allocate });
 

@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import { setTimeout } from 'node:timers/promises';
 import { describe, expect, it } from 'vitest';
 import { clipFolder, H264 } from '../../test-support/clip-files.ts';
 import { brightnessOf } from './brightness.ts';
@@ -31,6 +32,18 @@ describe('readFrames', () => {
     const path = await make('late.mkv', ...PATTERN, ...H264, '-output_ts_offset', '100');
     expect((await framesOf(path))[0]!.sec).toBe(0);
     expect(frameNumbers(await framesOf(path, { span: { fromSec: 0.99, toSec: 1.05 } }))).toEqual([30, 31]);
+  });
+
+  it('loses no frame to a slow reader, and can be left early', async () => {
+    const path = await make('slowly-read.mp4', ...PATTERN, ...H264);
+    const clip = { path, info: await probeVideo(path) };
+    const slowly: Frame[] = [];
+    for await (const frame of readFrames(clip, { size: clip.info, minGapSec: 0 })) {
+      if (slowly.push(frame) === 40) break;
+      await setTimeout(5);
+    }
+    const pixels = (frames: Frame[]) => Buffer.concat(frames.map(({ rgb }) => rgb));
+    expect(pixels(slowly).equals(pixels((await framesOf(path)).slice(0, 40)))).toBe(true);
   });
 
   it('thins, turns and cuts', async () => {

@@ -4,6 +4,8 @@ import type { Readable } from 'node:stream';
 import { execa } from 'execa';
 import { toSdrFilter } from './colour.ts';
 import { explainFailure, FFMPEG_FLAGS, FfmpegRefusal, processLimits, safeInputArgs } from './ffmpeg.ts';
+import type { Allocate } from './frame-memory.ts';
+import { openFramePipe } from './frame-pipe.ts';
 import type { Box, Frame, Size } from './frame.ts';
 import type { VideoInfo } from './probe-video.ts';
 import { UnreadableVideoError } from './unreadable-video.ts';
@@ -28,7 +30,7 @@ export interface FrameRequest {
   /** Skips deblocking, and the frames that no other frame depends on. For sparse reads. */
   hurried?: boolean;
   /** Where to put a frame's pixels. */
-  allocate?: (bytes: number) => Uint8Array;
+  allocate?: Allocate;
 }
 
 const DECODE_TIME_LIMIT_MS = 300_000;
@@ -52,16 +54,19 @@ export async function* readFrames(clip: Clip, request: FrameRequest): AsyncGener
   const { size, quarterTurns = 0, cut, span, allocate = (bytes) => new Uint8Array(bytes) } = request;
   const { width, height } = cut ?? turnedSize(size, quarterTurns);
   const limits = { timeoutMs: DECODE_TIME_LIMIT_MS, signal: clip.signal };
+  const { writeEnd, frames } = await openFramePipe(() => allocate(3 * width * height));
   const ffmpeg = execa('ffmpeg', decodeArgs(clip, request), {
     ...processLimits(limits),
     stdin: undefined,
-    stdio: ['ignore', 'pipe', 'pipe', 'pipe'],
-    buffer: { stdout: false, fd3: false },
+    stdio: ['ignore', writeEnd, 'pipe', 'pipe'],
+    buffer: { fd3: false },
     reject: false,
   });
+  // The frames end once both ffmpeg and we have closed the write end.
+  void ffmpeg.then(() => writeEnd.destroy());
   const times = printedTimes(ffmpeg.stdio[3]);
   try {
-    for await (const rgb of inPieces(ffmpeg.stdout, 3 * width * height, allocate)) {
+    for await (const rgb of frames as AsyncIterable<Uint8Array>) {
       const time = await times.next();
       if (time.done) break;
       yield { sec: (span?.fromSec ?? 0) + time.value, width, height, rgb };
@@ -119,21 +124,4 @@ function printedTimes(printed: Readable): AsyncGenerator<number> {
       if (time) yield Number(time[1]);
     }
   })();
-}
-
-async function* inPieces(stream: Readable, bytes: number, allocate: (bytes: number) => Uint8Array) {
-  let piece: Uint8Array | null = null;
-  let filled = 0;
-  for await (const chunk of stream as AsyncIterable<Buffer>) {
-    for (let used = 0; used < chunk.length;) {
-      piece ??= allocate(bytes);
-      const copied = chunk.copy(piece, filled, used);
-      used += copied;
-      filled += copied;
-      if (filled < bytes) continue;
-      yield piece;
-      piece = null;
-      filled = 0;
-    }
-  }
 }
