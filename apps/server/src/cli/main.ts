@@ -1,5 +1,6 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
+import { version } from '../../package.json';
 import { OperatorError } from '../platform/operator-error.ts';
 
 /** Only the command that was asked for is loaded: `analyze` has no use for the server's libraries. */
@@ -13,7 +14,9 @@ const COMMANDS: Record<string, () => Promise<Command>> = {
   restore: async () => (await import('./backup.ts')).restoreCommand,
 };
 
-const program = new Command('shot-analysis').description('Basketball shot analysis: server, worker and tools');
+const program = new Command('shot-analysis')
+  .description('Basketball shot analysis: server, worker and tools')
+  .version(version);
 const asked = Object.entries(COMMANDS).filter(([name]) => name === process.argv[2]);
 for (const [, load] of asked.length > 0 ? asked : Object.entries(COMMANDS)) program.addCommand(await load());
 

@@ -53,6 +53,10 @@ export const serveCommand = new Command('serve')
   });
 
 async function listen(api: Api, { host, port }: Config): Promise<number> {
+  // Chat opens its own connection to the database here.
+  await api.ready().then(undefined, (error: NodeJS.ErrnoException) => {
+    throw error.syscall ? new OperatorError(`Cannot connect to the database: ${error.message}.`) : error;
+  });
   await api.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
     if (!error.syscall) throw error;
     const cause = error.code === 'EADDRINUSE' ? 'it is in use, perhaps by an earlier start' : error.message;

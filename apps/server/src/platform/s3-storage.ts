@@ -15,6 +15,8 @@ import type { Storage } from './storage.ts';
 
 /** The bucket stays private: every read goes through the API, which checks the owner. */
 export async function openS3Storage({ bucket: Bucket, endpoint, region, credentials }: S3Settings): Promise<Storage> {
+  // On Node 20 the SDK would break into the JSON log with a notice about its later versions.
+  process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = 'true';
   const client = new S3Client({
     endpoint,
     region,
