@@ -4,12 +4,15 @@ import { join, relative } from 'node:path';
 import { OWNED_FILE_KEYS } from '../../src/backup/write-backup.ts';
 import { HOUR, shifted } from '../../src/platform/clock.ts';
 import { removeStaleScratch } from '../../src/platform/scratch.ts';
-import type { Services } from '../../src/platform/services.ts';
 import { removeLooseFiles } from '../../src/platform/stored-files.ts';
 import { succeeded } from '../api-client.ts';
 import { describeClip } from '../clips.ts';
 import { eventually } from '../processes.ts';
-import type { Player } from './player.ts';
+import type { Deployment } from './deployment.ts';
+import { TEAM_PACK_CREDITS, type Player } from './player.ts';
+
+export const SHOT_FRAMES = 93;
+const JPEG_END = [0xff, 0xd9];
 
 /** Holds what the API now says against what it had acknowledged to this player. */
 export async function auditPlayer({ promised, answered, teamId }: Player) {
@@ -35,26 +38,30 @@ export async function auditPlayer({ promised, answered, teamId }: Player) {
 
   const analyses = await readAll('/analyses');
   assert.deepEqual(idsOf(analyses), [...promised.analyses].sort(), 'analyses');
-  const done = analyses.filter(({ status }) => status === 'done');
-  const refunded = analyses.filter(({ status }) => status === 'refunded');
-  assert.equal(done.length + refunded.length, analyses.length, 'every analysis is done or refunded');
-  for (const { id } of done) {
-    const { videoUrl, criteria } = await read(`/analyses/${id}`);
+  for (const { id, status, errorCode } of analyses) {
+    assert.ok(status === 'done' || status === 'refunded', 'every analysis is done or refunded');
+    const outcome = errorCode ?? status;
+    assert.equal(outcome, promised.outcomes.get(id) ?? outcome, 'an outcome never changes');
+    promised.outcomes.set(id, outcome);
+    if (status === 'refunded') continue;
+
+    const { videoUrl, thumbUrl, criteria } = await read(`/analyses/${id}`);
     assert.equal(criteria.length, 18);
-    assert.ok((await describeClip(await read(videoUrl))).packets.length >= 100, 'the video is whole');
+    assert.equal((await describeClip(await read(videoUrl))).packets.length, SHOT_FRAMES, 'the video is whole');
+    assert.deepEqual([...(await read(thumbUrl)).subarray(-2)], JPEG_END, 'the thumbnail is whole');
   }
 
   const { tokenBalance, grants } = await read('/me/credits');
   const { analysisBalance } = await read(`/teams/${teamId}`);
   const held = tokenBalance + (grants[0]?.balance ?? 0) + analysisBalance;
-  assert.equal(held, promised.creditsBought - promised.creditsGone - done.length, 'credits left');
-  return { done: done.length, refunds: refunded.map(({ errorCode }) => errorCode as string) };
+  const scored = [...promised.outcomes.values()].filter((outcome) => outcome === 'done').length;
+  assert.equal(held, promised.creditsBought - scored, 'credits left');
+  assert.equal(analysisBalance, (TEAM_PACK_CREDITS - 1) * promised.assigned, 'each assignment counts once');
 }
 
 /** What a killed process leaves is removed an hour later, so that sweep is run now before the disk is counted. */
-export async function auditFiles(services: Services): Promise<number> {
+export async function auditFiles({ services, query }: Deployment): Promise<number> {
   const inAnHour = { ...services, clock: { now: () => shifted(new Date(), HOUR) } };
-  const query = async (text: string) => (await services.db.$client.query(text)).rows;
   await eventually('loose files to go', async () => {
     await removeLooseFiles(inAnHour);
     return (await query('select from loose_files')).length === 0;

@@ -1,12 +1,17 @@
-import { readFile, writeFile } from 'node:fs/promises';
+import { createWriteStream, existsSync } from 'node:fs';
+import { readFile, rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { readConfig } from '../../src/platform/config.ts';
 import { findFreePort } from '../../src/platform/free-port.ts';
 import { openServices } from '../../src/platform/services.ts';
-import { eventually, fromSource, runCommand, stopProcess, tempFolder } from '../processes.ts';
+import { eventually, fromSource, runCommand, tempFolder } from '../processes.ts';
+
+const WITH_FAILING_DISK = fromSource(new URL('failing-disk.ts', import.meta.url).href);
+const START_TIME_MS = 180_000;
 
 /** One process, started again whenever it ends, as a service manager would. */
-function supervise(command: string, env: Record<string, string>, readyLine: string) {
+function supervise(command: string, env: Record<string, string>, readyLine: string, log: (text: string) => void) {
   let child: ReturnType<typeof runCommand>;
   let isReady = false;
   let isStopping = false;
@@ -14,26 +19,32 @@ function supervise(command: string, env: Record<string, string>, readyLine: stri
 
   const running = (async () => {
     while (!isStopping) {
-      child = runCommand([command], env, { command: fromSource(new URL('failing-disk.ts', import.meta.url).href) });
-      child.stdout.on('data', (chunk) => (isReady ||= String(chunk).includes(readyLine)));
-      const { signal, stderr } = await child;
-      if (signal !== 'SIGKILL' && !isStopping && isReady) ownExits.push(`${command}: ${stderr.slice(-400)}`);
+      const started = runCommand([command], env, { command: WITH_FAILING_DISK });
+      child = started;
+      started.all.on('data', (chunk) => {
+        log(String(chunk));
+        if (!started.killed && String(chunk).includes(readyLine)) isReady = true;
+      });
+      const { signal, stderr } = await started;
+      // One that starts while PostgreSQL is down is right to give up.
+      if (signal !== 'SIGKILL' && isReady) ownExits.push(`${command}: ${stderr.slice(-600)}`);
       isReady = false;
+      await sleep(100);
     }
   })();
-  const ready = () => eventually(command, async () => isReady);
 
+  function kill() {
+    child.kill('SIGKILL');
+    isReady = false;
+  }
   return {
     ownExits,
-    ready,
-    async kill() {
-      await ready();
-      child.kill('SIGKILL');
-      isReady = false;
-    },
+    isReady: () => isReady,
+    kill,
     async stop() {
       isStopping = true;
-      await Promise.all([stopProcess(child), running]);
+      kill();
+      await running;
     },
   };
 }
@@ -41,49 +52,73 @@ function supervise(command: string, env: Record<string, string>, readyLine: stri
 export type Deployment = Awaited<ReturnType<typeof startDeployment>>;
 
 /** Two APIs and two workers on one data folder and one PostgreSQL, which syncs to disk as in production. */
-export async function startDeployment() {
+export async function startDeployment(logPath?: string) {
   const folder = tempFolder();
   const diskFaultFile = join(folder.path, 'disk-fault');
   await writeFile(diskFaultFile, '');
-  const services = await openServices(readConfig({ DATA_DIR: folder.path, LOG_LEVEL: 'silent' }));
+  const services = await openServices(readConfig({ DATA_DIR: folder.path, LOG_LEVEL: 'silent' })).catch((error) => {
+    folder.remove();
+    throw error;
+  });
   const env = {
     DATABASE_URL: services.databaseUrl,
     DATA_DIR: folder.path,
     WORKERS: '0',
     TEST_PURCHASES: 'true',
+    LOG_LEVEL: 'info',
     DISK_FAULT_FILE: diskFaultFile,
   };
+  const logFile = logPath ? createWriteStream(logPath) : undefined;
+  const log = (text: string) => void logFile?.write(text);
   const ports = [await findFreePort(), await findFreePort()];
-  const apis = ports.map((port) => supervise('serve', { ...env, PORT: String(port) }, 'Server listening'));
-  const workers = ports.map(() => supervise('worker', env, 'worker ready'));
+  const apis = ports.map((port) => supervise('serve', { ...env, PORT: String(port) }, 'Server listening', log));
+  const workers = ports.map(() => supervise('worker', env, 'worker ready', log));
   const processes = [...apis, ...workers];
-  const ready = () => Promise.all(processes.map((each) => each.ready()));
+
+  async function killAndRevivePostgres(downMs: number) {
+    const postmaster = parseInt(await readFile(join(folder.path, 'postgres/data/postmaster.pid'), 'utf8'));
+    // The processes under the postmaster die with it, as they would in a power cut.
+    const { rows } = await services.db.$client.query('select pid from pg_stat_activity');
+    for (const pid of [postmaster, ...rows.map((row) => row.pid)]) {
+      try {
+        process.kill(pid, 'SIGKILL');
+      } catch {
+        // It has ended by itself in the meantime.
+      }
+    }
+    await sleep(downMs);
+    await services.cluster!.revive();
+  }
+  let outage = Promise.resolve();
 
   return {
     services,
     urls: ports.map((port) => `http://127.0.0.1:${port}`),
     apis,
     workers,
-    ready,
+    ready: () =>
+      eventually('every process to start', async () => processes.every((each) => each.isReady()), START_TIME_MS),
     ownExits: () => processes.flatMap((each) => each.ownExits),
-    setDiskFault: (code: 'ENOSPC' | 'EIO' | '') => writeFile(diskFaultFile, code),
-    async killPostgres() {
-      const pid = parseInt(await readFile(join(folder.path, 'postgres/data/postmaster.pid'), 'utf8'));
-      // The processes under the postmaster die with it, as they would in a power cut.
-      const { rows } = await services.db.$client.query('select pid from pg_stat_activity');
-      for (const each of [pid, ...rows.map((row) => row.pid)]) {
-        try {
-          process.kill(each, 'SIGKILL');
-        } catch {
-          // It has ended by itself in the meantime.
-        }
-      }
-      await services.cluster!.revive();
+    query: async (text: string, values?: unknown[]) => (await services.db.$client.query(text, values)).rows,
+    async setDiskFault(code: 'ENOSPC' | 'EIO' | '') {
+      await writeFile(`${diskFaultFile}.next`, code);
+      await rename(`${diskFaultFile}.next`, diskFaultFile);
     },
+    killPostgres: (downMs: number) => (outage = killAndRevivePostgres(downMs)),
+    /** Safe at any moment: it leaves no process and no file. */
     async stop() {
       await Promise.all(processes.map((each) => each.stop()));
-      await services.close();
+      await outage.catch(() => {});
+      await services.db.$client.end();
+      // The connections of killed processes take a moment to go, and the cluster stays up until they have.
+      const pidFile = join(folder.path, 'postgres/data/postmaster.pid');
+      await eventually(
+        'PostgreSQL to stop',
+        () => services.cluster!.release().then(() => !existsSync(pidFile)),
+        30_000,
+      );
       folder.remove();
+      logFile?.end();
     },
   };
 }

@@ -1,80 +1,97 @@
-/** `npm run faults -- [--kills N] [--seed N]`: kills and disk faults under a mixed load, then an audit. Loopback only. */
+/**
+ * `npm run faults -- [--kills N] [--seed N] [--minutes N] [--log FILE]`: kills and disk faults under a mixed load, then
+ * an audit. Loopback only.
+ */
 import assert from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
+import { z } from 'zod';
+import { stopSignal } from '../../src/cli/stop-signal.ts';
+import { MINUTE } from '../../src/platform/clock.ts';
 import { SAMPLE_CLIP } from '../analyses.ts';
-import { seededDice } from '../bad-network.ts';
 import { emptyGym, makeClip } from '../clips.ts';
 import { unbalancedAccounts } from '../credits.ts';
 import { eventually } from '../processes.ts';
-import { auditFiles, auditPlayer } from './audit.ts';
-import { startDeployment } from './deployment.ts';
+import { auditFiles, auditPlayer, SHOT_FRAMES } from './audit.ts';
+import { startDeployment, type Deployment } from './deployment.ts';
+import { injectFaults, timeTakeover } from './inject.ts';
 import { createPlayer } from './player.ts';
 
 const PLAYERS = 8;
-const { values } = parseArgs({
-  options: { kills: { type: 'string', default: '100' }, seed: { type: 'string', default: '1' } },
-});
+/** A run in which next to nothing was scored would pass every other check. */
+const KILLS_PER_SCORED_CLIP = 10;
 
+const given = { type: 'string' } as const;
+const count = z.coerce.number().int().positive();
+const options = z
+  .object({ kills: count.default(100), seed: count.default(1), minutes: count.default(20), log: z.string().optional() })
+  .parse(parseArgs({ options: { kills: given, seed: given, minutes: given, log: given } }).values);
+
+const sum = (numbers: number[]) => numbers.reduce((total, each) => total + each, 0);
 const tally = (names: string[]) =>
-  [...new Set(names)].map((name) => `${names.filter((each) => each === name).length} ${name}`).join(', ') || 'none';
+  [...new Set(names)]
+    .sort()
+    .map((name) => `${names.filter((each) => each === name).length} ${name}`)
+    .join(', ') || 'none';
 
-const shot = await makeClip('mp4', ['-ss', '2.5', '-t', '3.5', '-i', SAMPLE_CLIP, '-vf', 'scale=-2:480']);
-const clips = [shot, shot, shot, await emptyGym()];
-const seed = Number(values.seed);
-const dice = seededDice(seed);
-const deployment = await startDeployment();
-const { services, apis, workers } = deployment;
-const stopLoad = new AbortController();
-
-const KILLS: Record<string, () => Promise<void>> = {
-  'workers killed': () => dice.pick(workers).kill(),
-  'APIs killed': () => dice.pick(apis).kill(),
-  'PostgreSQL kills': deployment.killPostgres,
-};
-
-async function injectFaults(): Promise<string[]> {
-  const faults: string[] = [];
-  for (let kill = 1; kill <= Number(values.kills) && !stopLoad.signal.aborted; kill++) {
-    await sleep(1000 + dice.below(3000));
-    const [name, inflict] = dice.pick(Object.entries(KILLS));
-    await inflict();
-    faults.push(name);
-    if (kill % 5 === 0) {
-      const code = kill % 10 ? 'ENOSPC' : 'EIO';
-      await deployment.setDiskFault(code);
-      await sleep(2500);
-      await deployment.setDiskFault('');
-      faults.push(`spells of ${code}`);
-      console.log(`${kill} kills`);
-    }
-  }
-  return faults;
-}
-
-try {
+async function run(deployment: Deployment, stopLoad: AbortController) {
+  const shot = await makeClip('mp4', [
+    '-ss',
+    '2.7',
+    '-i',
+    SAMPLE_CLIP,
+    '-frames:v',
+    `${SHOT_FRAMES}`,
+    '-vf',
+    'scale=-2:480',
+  ]);
+  const clips = [shot, shot, shot, await emptyGym()];
   await deployment.ready();
   const players = [];
-  while (players.length < PLAYERS) players.push(await createPlayer(deployment.urls, seed + players.length + 1, clips));
+  while (players.length < PLAYERS)
+    players.push(await createPlayer(deployment.urls, options.seed + players.length + 1, clips));
+
+  async function misbehave() {
+    const takeoverSec = await timeTakeover(deployment);
+    return { takeoverSec, ...(await injectFaults(deployment, options, stopLoad.signal)) };
+  }
   const [faults, ...actions] = await Promise.all([
-    injectFaults().finally(() => stopLoad.abort()),
+    misbehave().finally(() => stopLoad.abort()),
     ...players.map((player) => player.play(stopLoad.signal)),
   ]);
 
+  console.log(`${Math.round(process.uptime())} s: waiting for the last analyses`);
   await deployment.ready();
   const running = `select from analyses where status in ('queued', 'processing')`;
-  await eventually('the last analyses', async () => !(await services.db.$client.query(running)).rowCount, 11 * 60_000);
-  const outcomes = await Promise.all(players.map(auditPlayer));
-  assert.deepEqual(await unbalancedAccounts(services), [], 'the ledger');
-  const files = await auditFiles(services);
-  assert.deepEqual(deployment.ownExits(), [], 'processes that ended without being killed');
+  // Short of the ten minutes after which a stuck analysis would be refunded, and so pass.
+  await eventually('the last analyses', async () => (await deployment.query(running)).length === 0, 5 * MINUTE);
 
-  console.log(`Faults: ${tally(faults)}.`);
-  console.log(`Load: ${actions.reduce((sum, count) => sum + count)} actions by ${PLAYERS} players.`);
-  console.log(`Analyses kept: ${outcomes.reduce((sum, { done }) => sum + done, 0)} done.`);
-  console.log(`Refunded: ${tally(outcomes.flatMap(({ refunds }) => refunds))}.`);
+  await Promise.all(players.map(auditPlayer));
+  assert.deepEqual(await unbalancedAccounts(deployment.services), [], 'the ledger');
+  const files = await auditFiles(deployment);
+  assert.deepEqual(deployment.ownExits(), [], 'processes that ended without being killed');
+  const outcomes = players.flatMap(({ promised }) => [...promised.outcomes.values()]);
+  const scored = outcomes.filter((outcome) => outcome === 'done').length;
+  assert.ok(scored >= options.kills / KILLS_PER_SCORED_CLIP, `Too few clips were scored: ${tally(outcomes)}.`);
+
+  console.log(`Kills: ${tally(faults.kills)}. Spells of disk errors: ${tally(faults.diskErrors)}.`);
+  console.log(
+    `Load: ${sum(actions)} actions by ${PLAYERS} players. Requests sent again: ${tally(players.flatMap(({ setbacks }) => setbacks))}.`,
+  );
+  console.log(`Analyses: ${tally(outcomes)}. A dead worker's was taken up after ${faults.takeoverSec} s.`);
   console.log(`No acknowledged write is missing, the ledger balances, and each of ${files} files has its record.`);
-} finally {
-  stopLoad.abort();
-  await deployment.stop();
+  console.log(`Passed in ${Math.round(process.uptime())} s.`);
 }
+
+const cutShort = Promise.race([
+  stopSignal().then(() => 'Stopped before the audit.'),
+  sleep(options.minutes * MINUTE, `Not finished after ${options.minutes} minutes.`),
+]);
+const deployment = await startDeployment(options.log);
+const stopLoad = new AbortController();
+const failure = await Promise.race([cutShort, run(deployment, stopLoad).catch((error: unknown) => error)]);
+if (failure) console.error(failure);
+stopLoad.abort();
+await deployment.stop();
+// Players may still be repeating a request.
+process.exit(failure ? 1 : 0);
