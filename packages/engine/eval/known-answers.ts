@@ -2,7 +2,7 @@ import { CRITERIA, type Criterion, type ScoredShot } from '@shot-analysis/core';
 import { elbowAngle } from '../src/body/angles.ts';
 import { mean } from '../src/body/signal.ts';
 import { RUBRIC } from '../src/criteria/rubric.ts';
-import { judgeShot } from '../src/judge-shot.ts';
+import { type JudgeOptions, judgeShot } from '../src/judge-shot.ts';
 import type { ShotObservation } from '../src/observation.ts';
 import { describeShot } from '../src/phases/shot.ts';
 import { type DrawnOptions, drawShot, FAULTS } from '../test-support/drawn-shooter/index.ts';
@@ -12,13 +12,16 @@ export type Observe = (options: DrawnOptions) => Promise<ShotObservation>;
 
 export const exactLandmarks: Observe = async (options) => drawShot(options).observation;
 
-export async function scoreDrawn(observe: Observe, options: DrawnOptions): Promise<ScoredShot> {
-  const outcome = judgeShot(await observe(options), {
-    bands: options.build?.age === 'child' ? 'youth' : 'adult',
-    hand: options.build?.hand ?? 'right',
-  });
+/** Judges a shot that is meant to get a score. */
+export function scored(observation: ShotObservation, options: Partial<JudgeOptions> = {}): ScoredShot {
+  const outcome = judgeShot(observation, { bands: 'adult', ...options });
   if (outcome.status === 'failed') throw new Error(`Sent back as ${outcome.errorCode}: ${outcome.message}`);
   return outcome;
+}
+
+export async function scoreDrawn(observe: Observe, options: DrawnOptions): Promise<ScoredShot> {
+  const { age, hand = 'right' } = options.build ?? {};
+  return scored(await observe(options), { bands: age === 'child' ? 'youth' : 'adult', hand });
 }
 
 export const rowOf = (shot: ScoredShot, criterion: Criterion) => shot.criteria[CRITERIA.indexOf(criterion)]!;

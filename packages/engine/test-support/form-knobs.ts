@@ -71,10 +71,7 @@ const GUIDE_HAND = indexesOf(['left'], ['wrist', 'index', 'pinky']);
 
 /** A knob for each measure of each criterion, in the same order. */
 export const KNOBS: Record<Criterion, Knob[]> = {
-  stance_width: [
-    set('stanceWidth', [0.05, 0.44], 0.015, FRONT),
-    set('stanceWidth', [0.01, 0.44], 0.02, { form: { stagger: 0 } }),
-  ],
+  stance_width: [set('stanceWidth', [0.05, 0.44], 0.015, FRONT)],
   foot_alignment: [set('stagger', [-0.13, 0.26], 0.02), set('toeSplayDeg', [0, 55], 8, FRONT)],
   knee_bend: [set('loadKneeDeg', [60, 162], 6)],
   balance: [

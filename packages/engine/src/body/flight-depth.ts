@@ -14,7 +14,7 @@ export function paceChange({ clock, cameraShift }: Skeleton, { flight }: BallTra
   const early = flight.filter(({ sec }) => clock.fromFile(sec) <= BEFORE_THE_RIM_SEC);
   const times = early.map(({ sec }) => clock.fromFile(sec));
   const [first = 0, last = 0] = [times[0], times.at(-1)];
-  const enough = ramp(last - first, 0.3, 0.55) * ramp(early.length, 5, 10);
+  const enough = ramp(last - first, 0.15, 0.3) * ramp(early.length, 5, 9);
   if (enough === 0) return 0;
 
   const across = early.map(({ sec, x }) => x - cameraShift(clock.fromFile(sec)).x);

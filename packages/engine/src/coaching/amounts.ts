@@ -3,7 +3,7 @@ import type { Band } from '../scoring/band.ts';
 
 /* A camera gives no centimetres, so lengths are told in things that a player has at hand. Both are in statures. */
 const FINGER = 0.011;
-const BALL = 0.135;
+export const BALL = 0.135;
 
 const FINGERS = ['one finger', 'two fingers', 'three fingers', 'four fingers'];
 const QUARTERS = ['', '¼', '½', '¾'];
@@ -21,7 +21,7 @@ export function length(statures: number): string {
   if (fingers) return `about the width of ${fingers}`;
   const quarters = Math.max(2, Math.round((4 * size) / BALL));
   if (quarters === 2) return 'about half a ball';
-  if (quarters === 3) return 'almost one ball';
+  if (quarters === 3) return 'about ¾ of a ball';
   if (quarters === 4) return 'about one ball';
   return `about ${Math.floor(quarters / 4)}${QUARTERS[quarters % 4]} balls`;
 }

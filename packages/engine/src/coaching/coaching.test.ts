@@ -1,18 +1,13 @@
 import { type Bands, type Criterion } from '@shot-analysis/core';
 import { describe, expect, it } from 'vitest';
-import { rowOf } from '../../eval/known-answers.ts';
+import { rowOf, scored } from '../../eval/known-answers.ts';
 import type { Form } from '../../test-support/drawn-shooter/index.ts';
 import { landmarksOf } from '../../test-support/edit-landmarks.ts';
 import { RUBRIC } from '../criteria/rubric.ts';
-import { judgeShot } from '../judge-shot.ts';
 import { length } from './amounts.ts';
 import { CAUSES } from './priorities.ts';
 
-function coached(form: Partial<Form>, bands: Bands = 'adult') {
-  const outcome = judgeShot(landmarksOf({ form }), { bands });
-  if (outcome.status === 'failed') throw new Error(outcome.message);
-  return outcome;
-}
+const coached = (form: Partial<Form>, bands: Bands = 'adult') => scored(landmarksOf({ form }), { bands });
 
 const noteOn = (criterion: Criterion, form: Partial<Form>, bands?: Bands) =>
   rowOf(coached(form, bands), criterion).note;
@@ -43,15 +38,23 @@ describe('notes', () => {
     expect(noteOn('arc', { launchDeg: 49 }, 'youth')).toMatch(/Aim for 52° to 64°\. Move closer/);
   });
 
-  it('allow a steeper arc from close in', () => {
-    const { ball, ...rest } = landmarksOf({ form: { launchDeg: 62 } });
+  it.each([
+    [62, null, 'high_arc'],
+    [50, 'flat_arc', null],
+  ])('ask for a steeper arc from close in: %i°', (launchDeg, fromClose, fromFar) => {
+    const { ball, ...rest } = landmarksOf({ form: { launchDeg } });
     const arcAtSpeed = (share: number) => {
       const { x, y } = ball.launch!.velocity;
       const launch = { ...ball.launch!, velocity: { x: share * x, y: share * y } };
-      const outcome = judgeShot({ ...rest, ball: { ...ball, launch } }, { bands: 'adult' });
-      return outcome.status === 'done' && rowOf(outcome, 'arc').fault;
+      return rowOf(scored({ ...rest, ball: { ...ball, launch } }), 'arc').fault;
     };
-    expect([arcAtSpeed(0.75), arcAtSpeed(1.2)]).toEqual([null, 'high_arc']);
+    expect([arcAtSpeed(0.7), arcAtSpeed(1.2)]).toEqual([fromClose, fromFar]);
+  });
+
+  it('say by how much a length missed, since its value and its aim can sound alike', () => {
+    expect(noteOn('landing', { drift: 0.2 })).toMatch(/That is about the width of \w+ fingers? outside the good range/);
+    expect(noteOn('landing', { drift: 0.32 })).toContain('That is about one ball outside the good range');
+    expect(noteOn('landing', {})).not.toContain('outside');
   });
 
   it('word an estimate as one', () => {
@@ -93,6 +96,17 @@ describe('top fixes', () => {
     const shot = coached({ loadKneeDeg: 147, loadLeanDeg: 18, launchDeg: 38 });
     expect(rowOf(shot, 'arc').score).toBeLessThan(rowOf(shot, 'knee_bend').score);
     expect(shot.topFixes).toEqual(['knee_bend', 'arc']);
+  });
+
+  it('give straight knees and the straight hips that go with them one place', () => {
+    const shot = coached({ loadKneeDeg: 152, loadLeanDeg: 4 });
+    expect([rowOf(shot, 'hip_alignment').fault, shot.topFixes]).toEqual(['no_hip_hinge', ['knee_bend']]);
+  });
+
+  it('put a dropped finish, which the ball never feels, after a smaller fault in the shot itself', () => {
+    const shot = coached({ holdSec: 0.1, launchDeg: 44 });
+    expect(rowOf(shot, 'follow_through').score).toBeLessThan(rowOf(shot, 'arc').score);
+    expect(shot.topFixes).toEqual(['arc', 'follow_through']);
   });
 
   it('leave out estimates', () => {

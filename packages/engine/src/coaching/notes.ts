@@ -1,11 +1,18 @@
 import { type Bands, type DrillSteps, statusColour } from '@shot-analysis/core';
 import type { Rule } from '../criteria/rule.ts';
+import type { Band } from '../scoring/band.ts';
 import type { Finding } from '../scoring/findings.ts';
-import { bandInWords } from './amounts.ts';
+import { bandInWords, length } from './amounts.ts';
 
 const TOO = { green: 'a little too', amber: 'too', red: 'much too' };
 
 const capitalise = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** Lengths are told in quarters of a ball, so a near miss and its aim can sound the same. This tells them apart. */
+function missInWords(value: number, { low, high }: Band): string {
+  const miss = Math.max((low?.good ?? value) - value, value - (high?.good ?? value));
+  return ` That is ${length(miss)} outside the good range.`;
+}
 
 /** What the player did, with the value and the aim, and what to do about it. */
 export function noteFor(
@@ -18,10 +25,11 @@ export function noteFor(
   const verdict = fault ? fault.verdict(TOO[statusColour(score)]) : measure.praise;
   const isEstimate = confidence === 'estimated';
   const opening = `${isEstimate ? `It looks like ${verdict}` : capitalise(verdict)}: ${measure.saw(reading.value)}.`;
+  const miss = fault && measure.unit === 'stature' ? missInWords(reading.value, band) : '';
   const advice = fault
     ? `Aim for ${aim}. ${(isYouth && fault.youthCure) || fault.cure}`
     : `The aim is ${aim}. ${rule.benefit}`;
-  return `${opening} ${advice}${isEstimate ? ' This one is an estimate.' : ''}`;
+  return `${opening}${miss} ${advice}${isEstimate ? ' This one is an estimate.' : ''}`;
 }
 
 export function notSeenNote({ filming }: Rule): string {

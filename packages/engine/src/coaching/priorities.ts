@@ -34,6 +34,14 @@ export const CAUSES: Record<string, readonly string[]> = {
   drifting_sideways: ['leaning_sideways', 'narrow_stance'],
 };
 
+/** Faults that are their cause over again, seen at another joint. One cure mends both, so they take one place. */
+const SAME_CURE: Record<string, string> = {
+  no_hip_hinge: 'stiff_knees',
+  folded_hips: 'deep_knees',
+  ball_slung_back: 'ball_behind_head',
+  elbow_trailing: 'ball_pushed_out',
+};
+
 export type Findings = ReadonlyMap<Criterion, Finding>;
 
 const measuredIn = (findings: Findings) =>
@@ -46,7 +54,14 @@ export function topFixes(findings: Findings): Criterion[] {
   const faults = measuredIn(findings)
     .flatMap(({ criterion, fault, points, score }) =>
       fault
-        ? [{ criterion, score, name: fault.name, cost: (MAX_CRITERION_SCORE - points) * RUBRIC[criterion].weight }]
+        ? [
+            {
+              criterion,
+              score,
+              name: fault.name,
+              cost: (MAX_CRITERION_SCORE - points) * (fault.weight ?? RUBRIC[criterion].weight),
+            },
+          ]
         : [],
     )
     .toSorted((a, b) => b.cost - a.cost);
@@ -58,7 +73,11 @@ export function topFixes(findings: Findings): Criterion[] {
   const explains = (cause: Costed, symptom: Costed) =>
     CAUSES[symptom.name]?.includes(cause.name) &&
     (statusColour(cause.score) !== 'green' || cause.score <= symptom.score);
-  const withCauses = faults.flatMap((fault) => [fault, faults.find((other) => explains(other, fault)) ?? fault]);
+  const repeats = (fault: Costed) =>
+    faults.some(({ name, cost }) => name === SAME_CURE[fault.name] && cost >= fault.cost);
+  const withCauses = faults
+    .filter((fault) => !repeats(fault))
+    .flatMap((fault) => [fault, faults.find((other) => explains(other, fault)) ?? fault]);
   const chosen = [...new Set(withCauses)].slice(0, MOST_FIXES);
   const causesFirst = (fault: Costed): Criterion[] => [
     ...chosen.filter((other) => explains(other, fault)).flatMap(causesFirst),

@@ -10,7 +10,7 @@ const FINISH: Span = [0, 0.1];
 const ARM_ABOVE_LAUNCH = 3;
 /** A shot from inside 3 m comes back to its release height within about this many statures, and must go up more steeply. */
 const CLOSE_SHOT_RANGE = 1.9;
-const CLOSE_SHOT_LEEWAY_DEG = 6;
+const CLOSE_SHOT_RAISE_DEG = { low: 4, high: 6 };
 
 function readLaunch(shot: Shot): Reading | null {
   const { launch, skeleton, place } = shot;
@@ -18,11 +18,12 @@ function readLaunch(shot: Shot): Reading | null {
   const velocity = place(launch.velocity);
   const range = (2 * velocity.x * velocity.y) / (launch.gravity / skeleton.stature);
   const fit = ramp(launch.angleErrorDeg, 8, 2);
+  const close = ramp(range, CLOSE_SHOT_RANGE + 0.4, CLOSE_SHOT_RANGE);
   return {
     value: elevation({ x: 0, y: 0 }, velocity),
     at: 0,
     sight: Math.min(fromTrueSide(shot), ramp(shot.flightDepth, 1.05, 0.5), Math.max(ESTIMATE, fit)),
-    leeway: CLOSE_SHOT_LEEWAY_DEG * ramp(range, CLOSE_SHOT_RANGE + 0.4, CLOSE_SHOT_RANGE),
+    raise: { low: close * CLOSE_SHOT_RAISE_DEG.low, high: close * CLOSE_SHOT_RAISE_DEG.high },
   };
 }
 

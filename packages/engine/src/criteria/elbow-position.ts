@@ -2,20 +2,23 @@ import { lean, minus, toRadians } from '../body/geometry.ts';
 import { lowest, moments, quantile, type Span } from '../body/signal.ts';
 import { degrees, offset } from '../coaching/amounts.ts';
 import type { Shot } from '../phases/shot.ts';
-import { fromTrueFront, fromTrueSide, shootingArmSight, sightOf } from '../scoring/sight.ts';
+import { fromTrueFront, fromTrueSide, offFront, shootingArmSight, sightOf } from '../scoring/sight.ts';
 import type { Rule } from './rule.ts';
 
 /** In statures. */
 const UPPER_ARM = 0.16;
+/** The model draws a body that is seen at an angle as turned about this much farther towards the camera. */
+const OVERTURNED_DEG = 10;
 
-const intoTheSet = ({ phases }: Shot): Span => [phases.set - 0.05, phases.set + 0.02];
+const intoTheSet = ({ phases }: Shot): Span => [phases.set - 0.02, phases.set + 0.05];
 
 /** How far the elbow is outside the shoulder. Its reach forward, which an angled camera adds to that, is taken off. */
-function elbowOutside({ shooting, yaw, skew }: Shot, t: number): number {
+function elbowOutside(shot: Shot, t: number): number {
+  const { shooting, yaw, skew } = shot;
   const { x, y } = minus(shooting.elbow.across(t), shooting.shoulder.across(t));
   const reach = Math.max(Math.abs(x), Math.sqrt(Math.max(0, UPPER_ARM ** 2 - y ** 2)));
-  const offFront = Math.sign(skew) * toRadians(90 - Math.abs(yaw));
-  return reach * Math.sin(Math.asin(x / reach) - offFront);
+  const cameraTurn = Math.sign(skew) * toRadians(90 - Math.abs(yaw) + OVERTURNED_DEG * offFront(shot));
+  return reach * Math.sin(Math.asin(x / reach) - cameraTurn);
 }
 
 const WAITERS_TRAY = {
@@ -39,14 +42,15 @@ export const elbowPosition: Rule = {
         // The ball swings up and then out, so its turning point is steadier than its place at any one moment.
         const { t, value } = lowest(
           (at) => lean(elbow.at(at), shot.ball(at)),
-          [shot.phases.set - 0.1, shot.phases.set + 0.02],
+          [shot.phases.set - 0.06, shot.phases.set + 0.06],
         );
         return { value, at: t, sight: Math.min(fromTrueSide(shot), shootingArmSight(shot, intoTheSet(shot))) };
       },
       saw: (value) => `the line from your elbow to the ball tilted ${degrees(value)} ${value < 0 ? 'back' : 'forward'}`,
-      aim: 'a nearly upright line, between 35° back and 20° forward',
-      youthAim: 'a nearly upright line, between 35° back and 35° forward',
+      aim: 'a line between 35° back and 10° forward',
+      youthAim: 'a line between 35° back and 25° forward',
       praise: 'your elbow was under the ball',
+      // The ball sits behind the wrist, so both ends are 10° farther back than they would be for the forearm.
       low: {
         good: -35,
         fault: -55,
@@ -61,9 +65,9 @@ export const elbowPosition: Rule = {
         },
       },
       high: {
-        good: 20,
-        fault: 40,
-        youth: { good: 35, fault: 55 },
+        good: 10,
+        fault: 30,
+        youth: { good: 25, fault: 45 },
         name: 'elbow_trailing',
         verdict: (too) => `your elbow was ${too} far behind the ball`,
         cure: 'Bring your elbow forward and under the ball before you push.',

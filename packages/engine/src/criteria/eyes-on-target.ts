@@ -1,5 +1,5 @@
-import { asinDegrees } from '../body/geometry.ts';
-import { meanOver, moments, quantile, type Signal, type Span } from '../body/signal.ts';
+import { asinDegrees, distance } from '../body/geometry.ts';
+import { mean, moments, quantile, type Span, STEP_SEC } from '../body/signal.ts';
 import { degrees } from '../coaching/amounts.ts';
 import type { Shot } from '../phases/shot.ts';
 import { ESTIMATE, sightOf } from '../scoring/sight.ts';
@@ -9,14 +9,19 @@ import type { Reading, Rule } from './rule.ts';
 const EAR_TO_NOSE = 0.065;
 /** On a level head, the line from the ears to the nose points down by about this much. */
 const NOSE_BELOW_EARS_DEG = 12;
+/** Closer to the nose than this, in statures, the ball and the hands hide the face, and the model makes one up. */
+const COVERS_THE_FACE = 0.13;
+const SHORTEST_LOOK_SEC = 0.08;
 
 /** Gaze cannot be seen, so the head stands in for it. */
-function readHead(shot: Shot, summarise: (pitch: Signal, aiming: Span) => number): Reading {
-  const { nose, middle, phases, skeleton } = shot;
-  const aiming: Span = [Math.max(skeleton.span[0], phases.set - 0.35), phases.set];
-  const pitch: Signal = (t) => asinDegrees((nose.at(t).y - middle.ear.at(t).y) / EAR_TO_NOSE) + NOSE_BELOW_EARS_DEG;
+function readHead(shot: Shot, summarise: (pitches: number[]) => number): Reading | null {
+  const { nose, middle, ball, phases, skeleton } = shot;
+  const aiming: Span = [Math.max(skeleton.span[0], phases.set - 0.35), 0];
+  const inView = moments(aiming).filter((t) => distance(ball(t), nose.at(t)) > COVERS_THE_FACE);
+  if (inView.length * STEP_SEC < SHORTEST_LOOK_SEC) return null;
+  const pitch = (t: number) => asinDegrees((nose.at(t).y - middle.ear.at(t).y) / EAR_TO_NOSE) + NOSE_BELOW_EARS_DEG;
   return {
-    value: summarise(pitch, aiming),
+    value: summarise(inView.map(pitch)),
     at: phases.set,
     sight: shot.view === 'rear' ? 0 : Math.min(ESTIMATE, sightOf([nose, middle.ear], [phases.set - 0.2, phases.set])),
   };
@@ -38,7 +43,7 @@ export const eyesOnTarget: Rule = {
     {
       label: 'Head tilt while aiming',
       unit: 'degrees',
-      read: (shot) => readHead(shot, meanOver),
+      read: (shot) => readHead(shot, mean),
       saw: (value) => `it tilted ${degrees(value)} ${value < 0 ? 'down' : 'up'} while you aimed`,
       aim: 'a head that is level or tilted up to the rim',
       praise: 'your head was up and steady',
@@ -67,16 +72,12 @@ export const eyesOnTarget: Rule = {
     {
       label: 'Head movement while aiming',
       unit: 'degrees',
-      read: (shot) =>
-        readHead(shot, (pitch, aiming) => {
-          const pitches = moments(aiming).map(pitch);
-          return quantile(pitches, 0.9) - quantile(pitches, 0.1);
-        }),
+      read: (shot) => readHead(shot, (pitches) => quantile(pitches, 0.9) - quantile(pitches, 0.1)),
       saw: (value) => `it nodded through ${degrees(value)} while you aimed`,
       praise: 'your head was steady',
       high: {
-        good: 20,
-        fault: 38,
+        good: 18,
+        fault: 33,
         name: 'head_moving',
         verdict: (too) => `your head moved ${too} much`,
         cure: 'Look at the rim early and keep your head still as the ball comes up.',

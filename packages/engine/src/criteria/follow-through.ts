@@ -54,8 +54,8 @@ export const followThrough: Rule = {
       saw: (value) => `your elbow opened to ${degrees(value)} (180° is straight)`,
       praise: 'you reached all the way through',
       low: {
-        good: 152,
-        fault: 132,
+        good: 155,
+        fault: 135,
         name: 'short_arm',
         verdict: (too) => `your arm stayed ${too} bent`,
         cure: 'Keep pushing until it is long and straight.',
@@ -105,6 +105,8 @@ export const followThrough: Rule = {
         good: 0.5,
         fault: 0.2,
         name: 'snatched_back',
+        // The ball has gone by then.
+        weight: 0.6,
         verdict: (too) => `you pulled your arm down ${too} soon`,
         cure: 'Leave it up until the ball reaches the rim.',
         drill: HOLD_IT,

@@ -2,7 +2,7 @@ import { asinDegrees } from '../body/geometry.ts';
 import type { Limbs } from '../body/shooter.ts';
 import { around, meanOver } from '../body/signal.ts';
 import { degrees, offset } from '../coaching/amounts.ts';
-import { ESTIMATE, fromFront, fromTrueSide, sightOf } from '../scoring/sight.ts';
+import { ESTIMATE, fromFront, fromTrueSide, offFront, sightOf } from '../scoring/sight.ts';
 import type { Rule } from './rule.ts';
 
 /** Heel to toe, in statures. */
@@ -26,7 +26,7 @@ export const footAlignment: Rule = {
       unit: 'stature',
       read(shot) {
         const { shooting, guide, middle, phases } = shot;
-        const grounded = around(phases.load, 0.1);
+        const grounded = around(phases.load + 0.03, 0.07);
         return {
           value: meanOver((t) => shooting.ankle.at(t).x - guide.ankle.at(t).x, grounded) - shot.skew * TYPICAL_STANCE,
           at: phases.load,
@@ -69,13 +69,15 @@ export const footAlignment: Rule = {
       unit: 'degrees',
       read(shot) {
         const { shooting, guide, phases } = shot;
-        const grounded = around(phases.load, 0.1);
+        const grounded = around(phases.load + 0.03, 0.07);
         const pointing = ({ toe, heel }: Limbs) =>
           asinDegrees(meanOver((t) => toe.across(t).x - heel.across(t).x, grounded) / FOOT);
+        // Seen at an angle, the nearer foot looks longer, which passes for being turned out.
+        const view = Math.min(fromFront(shot), Math.max(ESTIMATE, 1 - offFront(shot)));
         return {
           value: Math.abs(pointing(shooting) - pointing(guide)),
           at: phases.load,
-          sight: Math.min(fromFront(shot), sightOf([shooting.toe, guide.toe], grounded)),
+          sight: Math.min(view, sightOf([shooting.toe, guide.toe], grounded)),
         };
       },
       saw: (value) => `they pointed ${degrees(value)} apart`,

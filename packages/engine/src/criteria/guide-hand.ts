@@ -1,11 +1,14 @@
-import { distance, mix, ramp } from '../body/geometry.ts';
-import { around, meanOver, type Span } from '../body/signal.ts';
-import { offset } from '../coaching/amounts.ts';
+import { between, distance, mix, ramp } from '../body/geometry.ts';
+import { meanOver, type Span } from '../body/signal.ts';
+import { BALL, length, offset } from '../coaching/amounts.ts';
 import type { Shot } from '../phases/shot.ts';
 import { armsApart, ESTIMATE, fromFront, sightOf } from '../scoring/sight.ts';
 import type { Rule } from './rule.ts';
 
 const JUST_AFTER_RELEASE: Span = [0.04, 0.18];
+/* In statures. */
+const CLEAR_GAP = 0.04;
+const ON_THE_BALL = 0.12;
 
 /** The model often invents a half-hidden guide arm, so it must be surer of this one than of any other limb. */
 function guideSight(shot: Shot, span: Span): number {
@@ -25,7 +28,7 @@ export const guideHand: Rule = {
   weight: 1,
   youthFloor: 5,
   benefit: 'With one hand pushing, the ball flies straight.',
-  filming: 'Your other hand was hidden. Film from the front to check it.',
+  filming: 'Film from the front, with both hands in plain view, to check your guide hand.',
   upkeep: HAND_OFF_THE_BALL,
   measures: [
     {
@@ -35,14 +38,17 @@ export const guideHand: Rule = {
         const { shooting, guide, middle } = shot;
         const gap = (t: number) =>
           distance(middle.shoulder.at(t), shooting.wrist.at(t)) - distance(middle.shoulder.at(t), guide.wrist.at(t));
-        const sight = Math.min(guideSight(shot, JUST_AFTER_RELEASE), armsApart(shot, JUST_AFTER_RELEASE));
-        return { value: meanOver(gap, JUST_AFTER_RELEASE), at: 0.1, sight };
+        const value = meanOver(gap, JUST_AFTER_RELEASE);
+        // From the side the nearer hand looks higher, which can close a real gap, so only an open one is believed.
+        const view = Math.max(fromFront(shot), value >= CLEAR_GAP ? 1 : 0);
+        const sight = Math.min(view, guideSight(shot, JUST_AFTER_RELEASE), armsApart(shot, JUST_AFTER_RELEASE));
+        return { value, at: 0.1, sight };
       },
       saw: (value) => `your shooting hand finished ${offset(value, 'past', 'short of', 'level with')} your guide hand`,
       aim: 'a gap of four fingers or more',
       praise: 'your guide hand let go in time',
       low: {
-        good: 0.04,
+        good: CLEAR_GAP,
         fault: 0,
         name: 'two_hand_push',
         verdict: (too) => `your guide hand pushed ${too} much`,
@@ -52,24 +58,24 @@ export const guideHand: Rule = {
       },
     },
     {
-      label: 'Guide hand below the shooting hand at the set point',
+      label: 'Guide hand below the ball’s middle at the set point',
       unit: 'stature',
       read(shot) {
-        const { shooting, guide, phases } = shot;
-        const set = around(phases.set, 0.04);
+        const { ball, guide, phases } = shot;
+        const set = [phases.set - 0.06, phases.set] as const;
         return {
-          value: meanOver((t) => shooting.wrist.at(t).y - guide.wrist.at(t).y, set),
+          value: meanOver((t) => ball(t).y - between(guide.index.at(t), guide.pinky.at(t)).y, set),
           at: phases.set,
           sight: guideSight(shot, set),
         };
       },
       saw: (value) =>
-        `as you began to push, it was ${offset(value, 'below', 'above', 'level with')} your shooting hand`,
+        `as you began to push, it was ${value <= ON_THE_BALL ? 'still on' : `${length(value - BALL / 2)} below`} the ball`,
       aim: 'both hands on the ball until your arm starts to straighten',
       praise: 'your guide hand stayed with the ball',
       high: {
-        good: 0.1,
-        fault: 0.2,
+        good: ON_THE_BALL,
+        fault: 0.22,
         name: 'guide_hand_drops',
         verdict: (too) => `your guide hand dropped ${too} early`,
         cure: 'Keep it on the side of the ball all the way up to your forehead.',

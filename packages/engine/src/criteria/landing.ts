@@ -4,8 +4,11 @@ import type { Limbs } from '../body/shooter.ts';
 import { around, firstMoment, lowest, meanOver, type Span } from '../body/signal.ts';
 import { degrees, length, offset, seconds } from '../coaching/amounts.ts';
 import type { Shot } from '../phases/shot.ts';
-import { byTheClock, ESTIMATE, fromFront, fromSide, sightOf } from '../scoring/sight.ts';
+import { byTheClock, ESTIMATE, fromFront, fromSide, offFront, sightOf } from '../scoring/sight.ts';
 import type { Reading, Rule } from './rule.ts';
+
+/** From an angle, this much of a sound hop forward passes for sideways. In statures. */
+const HOP_SEEN_AT_AN_ANGLE = 0.1;
 
 /** How far the feet come down from where they took off. */
 function readDrift({ middle, phases, skeleton }: Shot, axis: 'at' | 'across', view: number): Reading | null {
@@ -41,7 +44,14 @@ function readTouchGap(shot: Shot): Reading | null {
   return {
     value: Math.abs(touches(shooting) - touches(guide)),
     at: after[0],
-    sight: Math.min(ESTIMATE, byTheClock(shot), ramp(phases.jump, 0.5, 1), sightOf([shooting.toe, guide.toe], after)),
+    // A foot that comes towards the camera goes on down the picture after it has landed.
+    sight: Math.min(
+      ESTIMATE,
+      fromSide(shot),
+      byTheClock(shot),
+      ramp(phases.jump, 0.5, 1),
+      sightOf([shooting.toe, guide.toe], after),
+    ),
   };
 }
 
@@ -96,7 +106,9 @@ export const landing: Rule = {
       unit: 'stature',
       read(shot) {
         const drift = readDrift(shot, 'across', fromFront(shot));
-        return drift && { ...drift, value: Math.abs(drift.value) };
+        return (
+          drift && { ...drift, value: Math.abs(drift.value), raise: { high: HOP_SEEN_AT_AN_ANGLE * offFront(shot) } }
+        );
       },
       saw: (value) => `your feet moved ${length(value)} to the side`,
       aim: 'the same spot that you took off from',

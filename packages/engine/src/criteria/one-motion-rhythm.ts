@@ -2,7 +2,7 @@ import { ramp } from '../body/geometry.ts';
 import { firstMoment, highest, lowest, meanOver, rateOf } from '../body/signal.ts';
 import { seconds } from '../coaching/amounts.ts';
 import type { Shot } from '../phases/shot.ts';
-import { byTheClock, sightOf } from '../scoring/sight.ts';
+import { byTheClock, byTheLegs, sightOf } from '../scoring/sight.ts';
 import type { Reading, Rule } from './rule.ts';
 
 /** A jump shot may wait this much longer at the top, for the body to rise. */
@@ -22,7 +22,7 @@ function readPause(shot: Shot): Reading | null {
   const paused = meanOver((t) => ramp(speed(t) / fastest, 0.28, 0.12), rise) * (rise[1] - rise[0]);
   return {
     value: paused,
-    leeway: JUMP_SHOT_GRACE_SEC * phases.jump,
+    raise: { high: JUMP_SHOT_GRACE_SEC * phases.jump },
     at: lowest(speed, rise).t,
     sight: Math.min(byTheClock(shot), sightOf([carrying.wrist], rise)),
   };
@@ -49,7 +49,7 @@ export const oneMotionRhythm: Rule = {
           ? {
               value: -shot.phases.load,
               at: shot.phases.load,
-              sight: Math.min(byTheClock(shot), sightOf([shot.middle.hip], [shot.phases.load, 0])),
+              sight: Math.min(byTheLegs(shot), sightOf([shot.middle.hip], [shot.phases.load, 0])),
             }
           : null,
       saw: (value) => `it took ${seconds(value)} from the bottom of your dip to the release`,

@@ -36,7 +36,7 @@ export const releaseHeight: Rule = {
         };
       },
       saw: (value) => `your wrist was ${offset(value - 1, 'above', 'below', 'level with')} your standing height`,
-      aim: 'a wrist at least one ball above your standing height',
+      aim: 'a wrist at least ¾ of a ball above your standing height',
       youthAim: 'a wrist at least as high as the top of your head',
       praise: 'you let the ball go high',
       low: {

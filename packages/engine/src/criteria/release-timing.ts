@@ -1,7 +1,7 @@
 import { ramp } from '../body/geometry.ts';
 import { around } from '../body/signal.ts';
 import { seconds } from '../coaching/amounts.ts';
-import { byTheClock, sightOf } from '../scoring/sight.ts';
+import { byTheLegs, sightOf } from '../scoring/sight.ts';
 import type { Rule } from './rule.ts';
 
 const BEAT_THE_TOP = {
@@ -23,18 +23,19 @@ export const releaseTiming: Rule = {
       read(shot) {
         const { phases, skeleton, middle } = shot;
         if (phases.apex === null) return null;
-        const frameRate = ramp(skeleton.clock.fps, 17, 22);
+        const frameRate = ramp(skeleton.clock.fps, 20, 26);
         return {
           value: -phases.apex,
           at: 0,
-          sight: Math.min(byTheClock(shot), frameRate, sightOf([middle.hip], around(0, 0.2))),
+          sight: Math.min(byTheLegs(shot), frameRate, sightOf([middle.hip], around(0, 0.2))),
         };
       },
       saw: (value) =>
         Math.abs(value) < 0.015
           ? 'the ball left right at the top of your rise'
           : `the ball left ${seconds(value)} ${value < 0 ? 'before' : 'after'} the top of your rise`,
-      aim: 'a release just before the top',
+      aim: 'a release at the top, or up to 0.17 seconds before it',
+      youthAim: 'a release at the top, or up to 0.25 seconds before it',
       praise: 'your timing was good',
       low: {
         good: -0.17,

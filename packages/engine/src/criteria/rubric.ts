@@ -20,7 +20,7 @@ import { stanceWidth } from './stance-width.ts';
 import { wristSnap } from './wrist-snap.ts';
 
 /** Stored with each result. Raise it when a measure or a band changes, since scores across versions do not compare. */
-export const RUBRIC_VERSION = '1';
+export const RUBRIC_VERSION = '2';
 
 export const RUBRIC: Record<Criterion, Rule> = {
   stance_width: stanceWidth,

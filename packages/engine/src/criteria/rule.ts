@@ -9,8 +9,8 @@ export interface Reading {
   at: number;
   /** How well the camera saw it, 0 to 1. */
   sight: number;
-  /** How far the adult band's high end moves up for this kind of shot. */
-  leeway?: number;
+  /** How far each end of the adult band moves up, for this kind of shot or from this camera. */
+  raise?: Partial<Record<keyof Band, number>>;
 }
 
 /** One way to miss a band, with all that a coach would say about it. */
@@ -20,6 +20,8 @@ export interface Fault extends Edge {
   name: string;
   /** A clause that names the fault. `too` is "a little too", "too" or "much too". */
   verdict(too: string): string;
+  /** Stands in for the rule's weight, where this fault costs a shot less than the rule's others. */
+  weight?: number;
   cure: string;
   youthCure?: string;
   drill: DrillSteps;
@@ -56,11 +58,11 @@ export interface Rule {
   youthFloor?: number;
 }
 
-export function bandOf({ low, high, unit }: Measure, bands: Bands, leeway = 0): Band {
-  const edge = (fault: Fault): Edge => (bands === 'youth' && fault.youth) || fault;
-  const raised = (fault: Fault): Edge =>
-    fault.good + leeway > edge(fault).good
-      ? { good: inUnit(fault.good + leeway, unit), fault: fault.fault + leeway }
-      : edge(fault);
-  return { low: low && edge(low), high: high && raised(high) };
+export function bandOf({ low, high, unit }: Measure, bands: Bands, raise: Reading['raise'] = {}): Band {
+  const edge = (fault: Fault, by = 0): Edge => {
+    const usual = (bands === 'youth' && fault.youth) || fault;
+    const raised = { good: inUnit(fault.good + by, unit), fault: fault.fault + by };
+    return by > 0 && raised.good > usual.good ? raised : usual;
+  };
+  return { low: low && edge(low, raise.low), high: high && edge(high, raise.high) };
 }

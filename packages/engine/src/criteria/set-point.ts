@@ -1,14 +1,16 @@
 import { mix } from '../body/geometry.ts';
-import { around, meanOver } from '../body/signal.ts';
+import { around, lowest, meanOver, type Signal } from '../body/signal.ts';
 import { offset } from '../coaching/amounts.ts';
 import type { Shot } from '../phases/shot.ts';
 import { ESTIMATE, fromSide, fromTrueSide, sightOf } from '../scoring/sight.ts';
 import type { Reading, Rule } from './rule.ts';
 
 function ballFromEyes({ ball, middle, carrying, phases }: Shot, axis: 'x' | 'y', view: number): Reading {
-  const set = around(phases.set, 0.03);
+  const set = [phases.set - 0.035, phases.set + 0.01] as const;
+  const fromEyes: Signal = (t) => ball(t)[axis] - middle.eye.at(t)[axis];
   return {
-    value: meanOver((t) => ball(t)[axis] - middle.eye.at(t)[axis], set),
+    // The ball comes back and then goes out, so how far back it was set is its turning point.
+    value: axis === 'x' ? lowest(fromEyes, around(phases.set, 0.05)).value : meanOver(fromEyes, set),
     at: phases.set,
     sight: Math.min(view, mix(ESTIMATE, 1, ball(phases.set).sighted), sightOf([carrying.wrist, middle.eye], set)),
   };

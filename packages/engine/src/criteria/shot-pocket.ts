@@ -66,7 +66,7 @@ export const shotPocket: Rule = {
       unit: 'stature',
       read: (shot) => ballFromHips(shot, 'x', fromTrueSide(shot)),
       saw: (value) => `it started ${length(value)} in front of your hips`,
-      aim: 'two balls or less, with your elbows near your ribs',
+      aim: '2¼ balls or less, with your elbows near your ribs',
       praise: 'you kept the ball close',
       high: {
         good: 0.3,

@@ -40,7 +40,7 @@ export const shouldersSquare: Rule = {
         const shortestWay = ((change + 540) % 360) - 180;
         return {
           value: Math.abs(shortestWay),
-          leeway: shortestWay < 0 ? RAISED_ARM_DEG : 0,
+          raise: { high: shortestWay < 0 ? RAISED_ARM_DEG : 0 },
           at: 0,
           sight: Math.min(ESTIMATE, sightOf([shot.middle.shoulder], RELEASE)),
         };

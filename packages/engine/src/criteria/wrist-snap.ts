@@ -1,12 +1,12 @@
 import { wristFlexion } from '../body/angles.ts';
 import { meanOver, type Span } from '../body/signal.ts';
-
 import { degrees } from '../coaching/amounts.ts';
-
 import { ESTIMATE, fromSide, shootingArmSight, sightOf } from '../scoring/sight.ts';
 import type { Rule } from './rule.ts';
 
 const FINISH: Span = [0.08, 0.25];
+/** The model's finger points follow only a part of the bend, so a full snap can read as few degrees as this. */
+const SNAPPED = 8;
 
 const CEILING_SHOTS = {
   name: 'Ceiling shots',
@@ -32,15 +32,15 @@ export const wristSnap: Rule = {
           sight: Math.min(ESTIMATE, fromSide(shot), shootingArmSight(shot, FINISH), sightOf([index], FINISH)),
         };
       },
-      saw: (value) =>
-        Math.abs(value) < 2
-          ? 'your hand finished in line with your arm'
-          : `your hand finished bent ${degrees(value)} ${value < 0 ? 'back' : 'forward'}`,
+      saw(value) {
+        if (Math.abs(value) < 2) return 'your hand finished in line with your arm';
+        if (value < 0) return `your hand finished bent ${degrees(value)} back`;
+        return `your hand finished bent ${value < SNAPPED ? 'only' : 'at least'} ${degrees(value)} forward`;
+      },
       aim: 'a hand that tips forward, fingers to the floor',
       praise: 'your wrist snapped through',
       low: {
-        // The model's finger points follow only a part of the bend, so a hand must look cocked back to count as stiff.
-        good: 8,
+        good: SNAPPED,
         fault: -15,
         name: 'stiff_wrist',
         verdict: (too) => `your wrist was ${too} stiff`,

@@ -20,7 +20,7 @@ export interface Finding {
 
 export function assess(rule: Rule, measure: Measure, reading: Reading, bands: Bands): Finding {
   const value = inUnit(reading.value, measure.unit);
-  const band = bandOf(measure, bands, reading.leeway);
+  const band = bandOf(measure, bands, reading.raise);
   const inBand = scoreInBand(value, band);
   const points = Math.max(inBand.points, scoreFloorAt(reading.sight), (bands === 'youth' && rule.youthFloor) || 0);
   // Only a value inside the band earns full marks, so that praise never stands beside a missed target.

@@ -2,7 +2,6 @@ import type { Bands, Criterion, CriterionResult, DrillSteps } from '@shot-analys
 import type { Clock } from '../body/clock.ts';
 import { drillInWords, noteFor, notSeenNote } from '../coaching/notes.ts';
 import { RUBRIC } from '../criteria/rubric.ts';
-
 import type { Finding } from './findings.ts';
 import { rounded } from './rounding.ts';
 

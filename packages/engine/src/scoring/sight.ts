@@ -1,7 +1,8 @@
 import type { Confidence } from '@shot-analysis/core';
-import { distance, ramp } from '../body/geometry.ts';
+import { distance, mix, ramp } from '../body/geometry.ts';
 import type { Joint, Shooter } from '../body/shooter.ts';
 import { meanOver, type Span } from '../body/signal.ts';
+import type { Shot } from '../phases/shot.ts';
 
 /*
  * Sight is how well the camera saw a measure, from 0 to 1. It is a number rather than a label so that a camera moved
@@ -55,5 +56,12 @@ export const fromFront = ({ yaw }: Shooter): number => ramp(Math.abs(yaw), 35, 6
 /** For a sideways offset of a part that is also out in front, which passes for sideways at an angle. */
 export const fromTrueFront = ({ yaw }: Shooter): number => ramp(Math.abs(yaw), 25, 85);
 
+/** 0 from straight ahead, and 1 at an angle from which much of what points forward looks sideways. */
+export const offFront = ({ yaw }: Shooter): number => ramp(Math.abs(yaw), 80, 55);
+
 /** For anything in seconds. */
 export const byTheClock = ({ skeleton }: Shooter): number => (skeleton.clock.isReal ? 1 : 0);
+
+/** For a time told from the hips. If they hardly rise, their lowest and highest moments are anywhere. */
+export const byTheLegs = (shot: Shot): number =>
+  Math.min(byTheClock(shot), mix(ESTIMATE, 1, ramp(shot.phases.rise, 0.04, 0.06)));
