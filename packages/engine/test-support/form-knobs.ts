@@ -84,7 +84,7 @@ export const KNOBS: Record<Criterion, Knob[]> = {
     { range: [-0.25, 0.42], observe: pocketAt },
     { ...shaped([0.2, 0.44], (x) => ({ pocket: { x, y: 0.18 } })), within: 0.03 },
   ],
-  set_point: [pushed(both('eye'), 'y', [-0.2, 0.45]), pushed(both('eye'), 'x', [-0.25, 0.3])],
+  set_point: [pushed(both('eye'), 'y', [-0.28, 0.4]), pushed(both('eye'), 'x', [-0.25, 0.3])],
   elbow_position: [
     pushed(right('elbow'), 'x', [-0.45, 0.3], {}, (t) => ramp(t, 0.05, 0)),
     pushed(right('elbow'), 'x', [-0.2, 0], FRONT),
