@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
 import { buyProduct, queueClip, SAMPLE_CLIP, waitForOutcome } from '../analyses.ts';
 import { apiClient, signUpThrough, succeeded } from '../api-client.ts';
+import { emptyGym } from '../clips.ts';
 import { eventually, runCommand, startServe, stopProcess, tempFolder } from '../processes.ts';
 import { serveFromBackup } from '../restored-server.ts';
 import { createTestDatabase } from '../shared-cluster.ts';
@@ -89,14 +90,32 @@ it('refuses to start with a wrong bucket key, and says so', async () => {
 });
 
 it('shares the jobs between the workers, and drains them on shutdown', async () => {
+  const signalWorkers = (signal: NodeJS.Signals) => workers.forEach(({ child }) => process.kill(child.pid!, signal));
   const user = await signUpThrough(first.url);
-  const ids = await Promise.all([queueClip(user), queueClip(user)]);
-  const statuses = () => Promise.all(ids.map(async (id) => (await user.get(`/analyses/${id}`)).body.status));
-  // A worker takes one at a time, so two at once means both are at work.
-  await eventually('two analyses at once', async () => (await statuses()).every((status) => status === 'processing'));
+  // An empty gym is judged well inside the time that a drain allows, however busy the machine is.
+  const gym = await emptyGym();
 
-  const stopped = await Promise.all(workers.map(({ child }) => stopProcess(child)));
+  // Both jobs wait in the queue, and then for the bucket, so that neither can end before the shutdown begins.
+  signalWorkers('SIGSTOP');
+  const ids = await Promise.all([queueClip(user, gym), queueClip(user, gym)])
+    .finally(s3.pause)
+    .finally(() => signalWorkers('SIGCONT'));
+  const analyses = () => Promise.all(ids.map((id) => succeeded(user.get(`/analyses/${id}`))));
+  try {
+    // A worker takes one at a time, so two at once means both are at work.
+    await eventually('two at once', async () => (await analyses()).every(({ status }) => status === 'processing'));
+    signalWorkers('SIGTERM');
+    await eventually('the shutdown', async () => workers.every(({ log }) => log.text.includes('worker stopping')));
+  } finally {
+    s3.resume();
+  }
+
+  const stopped = await Promise.all(workers.map(({ child }) => child));
   expect(stopped.map(({ exitCode }) => exitCode)).toEqual([0, 0]);
-  expect(await statuses()).toEqual(['done', 'done']);
-  for (const { log } of workers) expect(log.text).not.toContain(s3.settings.S3_SECRET_ACCESS_KEY);
+  expect((await analyses()).map(({ errorCode }) => errorCode)).toEqual(['no_person', 'no_person']);
+  for (const line of stopped.flatMap(({ all }) => all.split('\n'))) {
+    expect(JSON.parse(line)).toHaveProperty('level');
+    expect(line).not.toContain(s3.settings.S3_SECRET_ACCESS_KEY);
+    expect(line).not.toContain(new URL(database.url).password);
+  }
 });

@@ -27,6 +27,9 @@ export async function startS3Server() {
     },
     countObjects: async () =>
       (await readdir(bucketFolder, { recursive: true, withFileTypes: true })).filter((entry) => entry.isFile()).length,
+    /** Requests wait, unanswered, until `resume`. */
+    pause: () => void process.kill(rclone.pid!, 'SIGSTOP'),
+    resume: () => void process.kill(rclone.pid!, 'SIGCONT'),
     async stop() {
       rclone.kill();
       await rclone;
