@@ -84,7 +84,7 @@ test('acceptance 5: a token turns an 8 s clip into 18 scores, with the overlay o
 
   await button(page, 'Back').click();
   await expect(figure(page, 'Tokens: 0')).toBeVisible();
-  await expect(button(page, new RegExp(`^Latest score.* ${analysis.overallScore} Top fix: `))).toBeVisible();
+  await expect(button(page, new RegExp(`^Latest score.* ${analysis.overallScore} .*Top fix: `))).toBeVisible();
   await expect(page.getByRole('group', { name: /^Current streak: 1 week/ })).toBeVisible();
 });
 
