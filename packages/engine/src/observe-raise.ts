@@ -23,7 +23,7 @@ export async function observeRaise(
   const seen = await withShotWindow(clip, raise, async (window) => {
     const posed = await findPoses(window, clip.signal);
     const withSharperArms = await startSharpeningArms(window, posed, clip.signal);
-    const finding = findBall(posed);
+    const finding = findBall(window, posed);
     if (!finding.released) return finding.reason;
     // The ball knows the moment and the pace better than the scan did, above all in slow motion.
     const shot = { topSec: finding.releaseSec, slowness: finding.timeScale ? 1 / finding.timeScale : raise.slowness };
@@ -39,7 +39,7 @@ export async function observeRaise(
 /** When a ball left the hand in this raise, or null if none was seen to. */
 export function releaseIn(clip: Clip, raise: ArmRaise): Promise<number | null> {
   return withShotWindow(clip, raise, async (window) => {
-    const finding = findBall(await findPoses(window, clip.signal));
+    const finding = findBall(window, await findPoses(window, clip.signal));
     return finding.released ? finding.releaseSec : null;
   });
 }
@@ -51,15 +51,15 @@ export function releaseIn(clip: Clip, raise: ArmRaise): Promise<number | null> {
 export function alsoShoots(clip: Clip, raise: ArmRaise): Promise<boolean> {
   return withShotWindow(clip, raise, async (window) => {
     const posed = await findPoses(window, clip.signal);
-    const finding = findBall(posed);
+    const finding = findBall(window, posed);
     if (finding.released) return true;
     const liftedBall = finding.reason === 'never_left_hands' || finding.reason === 'no_headroom';
     return liftedBall && showsShootingMotion(posed.poses, raise.slowness);
   });
 }
 
-function findBall(posed: PosedFrames): BallFinding {
-  return posed.poses.length < MIN_POSES ? { released: false, reason: 'no_ball' } : followBall(posed);
+function findBall({ allocate }: ShotWindow, posed: PosedFrames): BallFinding {
+  return posed.poses.length < MIN_POSES ? { released: false, reason: 'no_ball' } : followBall(posed, allocate);
 }
 
 function toObservation(

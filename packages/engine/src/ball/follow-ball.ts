@@ -1,5 +1,6 @@
 import { minus } from '../body/geometry.ts';
 import type { BallSighting, BallTrack, Point } from '../observation.ts';
+import type { Allocate } from '../video/frame-memory.ts';
 import type { Frame } from '../video/frame.ts';
 import { evidenceFor, findFlight } from './find-flight.ts';
 import { shotInSight } from './shot-in-sight.ts';
@@ -31,9 +32,9 @@ const SEC_AFTER_RELEASE = 0.15;
 const FEWEST_FRAMES = 6;
 
 /** Whether a ball was shot in this window, and if so when, along which path and at what playback speed. */
-export function followBall({ frames, poses }: BallWindow): BallFinding {
+export function followBall({ frames, poses }: BallWindow, allocate?: Allocate): BallFinding {
   if (frames.length < FEWEST_FRAMES || poses.length === 0) return { released: false, reason: 'clip_ends' };
-  const stills = makeStills(frames, poses);
+  const stills = makeStills(frames, poses, allocate);
   const shot = findShot(stills);
   if (typeof shot === 'string') return { released: false, reason: shot };
   if (stills.at(-1)!.sec - shot.releaseSec < SEC_AFTER_RELEASE) return { released: false, reason: 'clip_ends' };

@@ -1,6 +1,7 @@
 import { between as partWay, distance } from '../body/geometry.ts';
 import type { Point, PoseFrame } from '../observation.ts';
 import { between, EARS, SHOULDERS, statureOf, WRISTS } from '../people/body.ts';
+import { allocateAfresh } from '../video/frame-memory.ts';
 import type { Frame } from '../video/frame.ts';
 import { findCameraMotion } from './camera-motion.ts';
 import { evenExposure } from './exposure.ts';
@@ -38,10 +39,14 @@ const UNNOTICED_SHIFT = 0.1;
 /** Hair, clothes and a held ball reach this far past the landmarks. */
 const BODY_MARGIN = 0.2 * STATURE;
 
-export function makeStills(frames: readonly Frame[], poses: readonly ShooterPose[]): Still[] {
+export function makeStills(
+  frames: readonly Frame[],
+  poses: readonly ShooterPose[],
+  allocate = allocateAfresh,
+): Still[] {
   const step = statureOf(poses) / STATURE;
   const bodies = frames.map(({ sec }) => landmarksAt(poses, sec));
-  const thumbnails = frames.map((frame) => shrink(frame, step, NO_SHIFT));
+  const thumbnails = frames.map((frame) => shrink(frame, step, NO_SHIFT, allocate));
   const shifts = findCameraMotion(
     thumbnails,
     bodies.map((body) =>
@@ -54,12 +59,12 @@ export function makeStills(frames: readonly Frame[], poses: readonly ShooterPose
   const stills = frames.map((frame, index): Still => {
     const shift = { x: shifts[index]!.x * step, y: shifts[index]!.y * step };
     const body = bodies[index]!.map((landmark) => ({ ...landmark, ...fromFrame({ step, shift }, landmark) }));
+    const unshifted = thumbnails[index]!;
+    // A shifted thumbnail is never the larger.
+    const drawOver = (bytes: number) => unshifted.pixels.subarray(0, bytes);
     return {
       sec: frame.sec,
-      picture:
-        Math.hypot(shift.x, shift.y) < UNNOTICED_SHIFT * step
-          ? thumbnails[index]!
-          : shrink(frame, step, shift, thumbnails[index]),
+      picture: Math.hypot(shift.x, shift.y) < UNNOTICED_SHIFT * step ? unshifted : shrink(frame, step, shift, drawOver),
       wrists: WRISTS.map((wrist) => ({ x: body[wrist]!.x, y: body[wrist]!.y })),
       shoulders: between(body, SHOULDERS),
       shoulderWidth: distance(body[SHOULDERS[0]]!, body[SHOULDERS[1]]!),

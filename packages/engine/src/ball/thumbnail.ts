@@ -1,4 +1,5 @@
 import type { Point } from '../observation.ts';
+import type { Allocate } from '../video/frame-memory.ts';
 import type { Box, Frame } from '../video/frame.ts';
 
 /** A small picture whose first pixel is centred on (x, y) of the still scene. */
@@ -19,16 +20,13 @@ function taps(size: number, step: number, shift: number, stride: number) {
   return { first, count, near: at(0.25), far: at(0.75) };
 }
 
-/**
- * Shrinks a frame `step` times, undoing the camera's shift. Four taps a pixel are smooth enough, and quick.
- * `over` is the same frame's unshifted thumbnail, which is never smaller, to draw over.
- */
-export function shrink({ width, height, rgb }: Frame, step: number, shift: Point, over?: Thumbnail): Thumbnail {
+/** Shrinks a frame `step` times, undoing the camera's shift. Four taps a pixel are smooth enough, and quick. */
+export function shrink({ width, height, rgb }: Frame, step: number, shift: Point, allocate: Allocate): Thumbnail {
   // A tap reads four bytes at once, which the last column has no room for.
   const { first: x, count: columns, near: left, far: right } = taps(width - 1, step, shift.x, 3);
   const { first: y, count: rows, near: upper, far: lower } = taps(height, step, shift.y, 3 * width);
   const words = new DataView(rgb.buffer, rgb.byteOffset, rgb.length);
-  const pixels = over?.pixels.subarray(0, 3 * columns * rows) ?? new Uint8Array(3 * columns * rows);
+  const pixels = allocate(3 * columns * rows);
   for (let row = 0, out = 0; row < rows; row++) {
     const top = upper[row]!;
     const bottom = lower[row]!;

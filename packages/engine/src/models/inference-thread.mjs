@@ -2,12 +2,12 @@
 import { on } from 'node:events';
 import { MessageChannel, parentPort, workerData as desks } from 'node:worker_threads';
 
-// Without an arena each, the thread's sessions take turns in the same working memory.
+// With no memory pattern, and the weights outside its arena, a session holds the least working memory.
 const SESSION_OPTIONS = {
   intraOpNumThreads: 1,
-  enableCpuMemArena: false,
   enableMemPattern: false,
   logSeverityLevel: 3,
+  extra: { session: { use_device_allocator_for_initializers: '1' } },
 };
 
 const { InferenceSession, Tensor } = await import('onnxruntime-node');

@@ -1,8 +1,8 @@
 import { availableParallelism } from 'node:os';
 import { Worker } from 'node:worker_threads';
 import pLimit from 'p-limit';
-import { DETECTOR_INPUT_PX, POSE_INPUT_PX, type ModelName, type ModelOutputs } from './catalogue.ts';
-import { cachedOnnxPaths } from './model-cache.ts';
+import { DETECTOR_INPUT_PX, MODELS, POSE_INPUT_PX, type ModelName, type ModelOutputs } from './catalogue.ts';
+import { cachedOnnxPath } from './model-cache.ts';
 
 /**
  * A second thread inside ONNX Runtime buys little on models this small, so frames run side by side instead.
@@ -64,7 +64,7 @@ export async function runModel<Name extends ModelName, Result>(name: Name, job: 
 }
 
 function pathsOf(name: ModelName): Promise<string[]> {
-  const paths = modelPaths.get(name) ?? cachedOnnxPaths(name);
+  const paths = modelPaths.get(name) ?? Promise.all(MODELS[name].stages.map((stage) => cachedOnnxPath(name, stage)));
   modelPaths.set(name, paths);
   paths.catch(() => modelPaths.delete(name));
   return paths;

@@ -1,12 +1,12 @@
 import { readdirSync, statSync } from 'node:fs';
-import { dirname } from 'node:path';
+import { dirname, extname } from 'node:path';
 import { describe, expect, it } from 'vitest';
 import { clipFolder } from '../../test-support/clip-files.ts';
 import { drawnFrame } from '../../test-support/drawn-frame.ts';
 import { liteRtModel } from '../../test-support/litert.ts';
-import { DETECTOR_INPUT_PX, POSE_INPUT_PX } from './catalogue.ts';
+import { DETECTOR_INPUT_PX, MODELS, POSE_INPUT_PX } from './catalogue.ts';
 import { drawCrop } from './crop-image.ts';
-import { cachedOnnxPaths } from './model-cache.ts';
+import { cachedOnnxPath } from './model-cache.ts';
 import { runModel } from './run-model.ts';
 
 const { frame, crop } = drawnFrame({}, 1.3);
@@ -55,13 +55,13 @@ describe('a converted model answers as LiteRT.js does', () => {
 describe('the model cache', () => {
   const { pathOf } = clipFolder();
 
-  it('ends a race with one whole file, which it then reuses', async () => {
-    const convert = async () => (await cachedOnnxPaths('lite', pathOf('cache')))[0];
+  it('ends a race with one graph and its weights, which it then reuses', async () => {
+    const convert = () => cachedOnnxPath('lite', MODELS.lite.stages[0], pathOf('cache'));
     const [path, rival] = await Promise.all([convert(), convert()]);
     const written = statSync(path).mtimeMs;
 
     expect(rival).toBe(path);
-    expect(readdirSync(dirname(path))).toHaveLength(1);
+    expect(readdirSync(dirname(path)).map(extname)).toEqual(['.onnx', '.weights']);
     expect(statSync(await convert()).mtimeMs).toBe(written);
   });
 });

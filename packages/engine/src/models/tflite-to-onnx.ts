@@ -35,9 +35,9 @@ const TRANSLATORS: Record<number, (step: Step) => string> = {
  * Converts a stage of a model, keeping only what its outputs need.
  * Pictures, the input (`image`) among them, become channels-first, which is the layout ONNX Runtime is fast in.
  */
-export function tfliteToOnnx(bytes: Uint8Array, { inputs: namedInputs, outputs }: Stage): Uint8Array {
+export function tfliteToOnnx(bytes: Uint8Array, { inputs: namedInputs, outputs }: Stage, weightsFile: string) {
   const model = readTflite(bytes);
-  const graph = new OnnxGraph();
+  const graph = new OnnxGraph(weightsFile);
   const producers = new Map(model.operators.map((operator) => [operator.output, operator]));
   const find = (tensors: Tensors) =>
     new Map(Object.entries(tensors).map(([ours, name]) => [tensorNamed(model, name), ours]));
@@ -116,7 +116,7 @@ function convolve(step: Step, { depthwise }: { depthwise: boolean }): string {
   }
   const dims = depthwise ? [channels, 1, height, width] : [filters, channels, height, width];
   const { graph } = step;
-  return graph.node('Conv', [step.value(0), graph.floats(weights, dims), graph.floats(step.constant(2), [dims[0]!])], {
+  return graph.node('Conv', [step.value(0), graph.weights(weights, dims), graph.floats(step.constant(2), [dims[0]!])], {
     ...slidingWindow(step, [height, width]),
     group: depthwise ? channels : 1,
   });

@@ -21,6 +21,8 @@ export interface ShotWindow extends Pick<ArmRaise, 'topSec' | 'slowness'> {
   shift: Point;
   /** Where in the frames the shooter is at the top of the raise. */
   body: Box;
+  /** Memory that lasts as long as the frames do. */
+  allocate: Allocate;
 }
 
 /** Real seconds around the top of the raise: from before the dip until after the landing. */
@@ -80,6 +82,7 @@ function openWindow(clip: Clip, raise: ArmRaise, allocate: Allocate): ShotWindow
   const body = bodyBox(cropAt(scanned, topSec));
   return {
     arriving: withoutRepeats(frames, body),
+    allocate,
     body,
     scanned,
     topSec,

@@ -4,7 +4,7 @@ import type { Readable } from 'node:stream';
 import { execa } from 'execa';
 import { toSdrFilter } from './colour.ts';
 import { explainFailure, FFMPEG_FLAGS, FfmpegRefusal, processLimits, safeInputArgs } from './ffmpeg.ts';
-import type { Allocate } from './frame-memory.ts';
+import { allocateAfresh, type Allocate } from './frame-memory.ts';
 import { openFramePipe } from './frame-pipe.ts';
 import type { Box, Frame, Size } from './frame.ts';
 import type { VideoInfo } from './probe-video.ts';
@@ -51,7 +51,7 @@ export function scaledSize({ width, height }: Size, scale: number): Size {
 
 /** Decodes frames as they are consumed, each with its own time stamp. Leaving the loop early ends ffmpeg. */
 export async function* readFrames(clip: Clip, request: FrameRequest): AsyncGenerator<Frame> {
-  const { size, quarterTurns = 0, cut, span, allocate = (bytes) => new Uint8Array(bytes) } = request;
+  const { size, quarterTurns = 0, cut, span, allocate = allocateAfresh } = request;
   const { width, height } = cut ?? turnedSize(size, quarterTurns);
   const limits = { timeoutMs: DECODE_TIME_LIMIT_MS, signal: clip.signal };
   const { writeEnd, frames } = await openFramePipe(() => allocate(3 * width * height));
