@@ -92,8 +92,8 @@ it('refuses to start with a wrong bucket key, and says so', async () => {
 it('shares the jobs between the workers, and drains them on shutdown', async () => {
   const signalWorkers = (signal: NodeJS.Signals) => workers.forEach(({ child }) => process.kill(child.pid!, signal));
   const user = await signUpThrough(first.url);
-  // An empty gym is judged well inside the time that a drain allows, however busy the machine is.
-  const gym = await emptyGym();
+  // Three frames of an empty gym are judged well inside the time that a drain allows, even on a busy machine.
+  const gym = await emptyGym({ seconds: 3, fps: 1 });
 
   // Both jobs wait in the queue, and then for the bucket, so that neither can end before the shutdown begins.
   signalWorkers('SIGSTOP');
