@@ -2,6 +2,7 @@ import { createWriteStream, existsSync } from 'node:fs';
 import { readFile, rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { execa } from 'execa';
 import { readConfig } from '../../src/platform/config.ts';
 import { findFreePort } from '../../src/platform/free-port.ts';
 import { openServices } from '../../src/platform/services.ts';
@@ -77,15 +78,11 @@ export async function startDeployment(logPath?: string) {
 
   async function killAndRevivePostgres(downMs: number) {
     const postmaster = parseInt(await readFile(join(folder.path, 'postgres/data/postmaster.pid'), 'utf8'));
-    // The processes under the postmaster die with it, as they would in a power cut.
-    const { rows } = await services.db.$client.query('select pid from pg_stat_activity');
-    for (const pid of [postmaster, ...rows.map((row) => row.pid)]) {
-      try {
-        process.kill(pid, 'SIGKILL');
-      } catch {
-        // It has ended by itself in the meantime.
-      }
-    }
+    // Its children die with it, as in a power cut. It is frozen first, since one forked meanwhile could wait for ever
+    // on a dead sibling's lock and keep PostgreSQL from starting.
+    process.kill(postmaster, 'SIGSTOP');
+    const children = await execa('pgrep', ['-P', `${postmaster}`], { lines: true, reject: false });
+    for (const pid of [...children.stdout.map(Number), postmaster]) process.kill(pid, 'SIGKILL');
     await sleep(downMs);
     await services.cluster!.revive();
   }
