@@ -124,6 +124,16 @@ describe('inputs that break other shot analysers', () => {
     expectNear(valueOf(shot, 'arc'), drawShot(options).truth.launchDeg, 4);
   });
 
+  it('tells a player filmed from the waist up to step back', async () => {
+    const upperHalf = ['-i', await drawnClip(), '-vf', 'crop=iw/2:ih*0.62:iw/8:0,scale=-2:720', ...H264];
+    const outcome = await analyzeClip(await make('waist-up.mp4', ...upperHalf));
+    expect(outcome).toEqual({
+      status: 'failed',
+      errorCode: 'poor_view',
+      message: expect.stringContaining('Step back'),
+    });
+  });
+
   it.each([
     ['an empty gym', 'five steps away', () => drawnClip({ scene: { action: 'nobody', durationSec: 1 } })],
     [

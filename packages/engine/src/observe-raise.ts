@@ -20,7 +20,7 @@ export async function observeRaise(
   raise: ArmRaise,
   mayMove = true,
 ): Promise<ShotObservation | NoShotReason> {
-  const seen = await withShotWindow(clip, raise, async (window) => {
+  const seen = await withShotWindow(clip, raise, 'close', async (window) => {
     const posed = await findPoses(window, clip.signal);
     const withSharperArms = await startSharpeningArms(window, posed, clip.signal);
     const finding = findBall(window, posed);
@@ -38,7 +38,7 @@ export async function observeRaise(
 
 /** When a ball left the hand in this raise, or null if none was seen to. */
 export function releaseIn(clip: Clip, raise: ArmRaise): Promise<number | null> {
-  return withShotWindow(clip, raise, async (window) => {
+  return withShotWindow(clip, raise, 'glance', async (window) => {
     const finding = findBall(window, await findPoses(window, clip.signal));
     return finding.released ? finding.releaseSec : null;
   });
@@ -49,7 +49,7 @@ export function releaseIn(clip: Clip, raise: ArmRaise): Promise<number | null> {
  * in a shooting motion counts even where its flight is hidden.
  */
 export function alsoShoots(clip: Clip, raise: ArmRaise): Promise<boolean> {
-  return withShotWindow(clip, raise, async (window) => {
+  return withShotWindow(clip, raise, 'close', async (window) => {
     const posed = await findPoses(window, clip.signal);
     const finding = findBall(window, posed);
     if (finding.released) return true;

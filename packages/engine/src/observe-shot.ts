@@ -58,9 +58,9 @@ function openClip(path: string, info: VideoInfo, signal?: AbortSignal): Clip {
 
 async function search(clip: Clip, effort: Effort, onProgress?: (share: number) => void) {
   const [from, to] = PROGRESS[effort];
-  const { people, brightness } = await scanPeople(clip, effort, (share) => onProgress?.(from + share * (to - from)));
-  if (people.length === 0) return brightness < DARK ? 'too_dark' : 'nobody';
-
+  const { people, someoneIsCutOff, brightness } = await scanPeople(clip, effort, (share) =>
+    onProgress?.(from + share * (to - from)),
+  );
   const raises = inTheForeground(people.flatMap((person) => findArmRaises(person, clip.info)));
   let cause: RetakeCause | undefined;
   for (const [index, raise] of raises.entries()) {
@@ -74,7 +74,10 @@ async function search(clip: Clip, effort: Effort, onProgress?: (share: number) =
     }
     cause ??= observation;
   }
-  return cause ?? (people.some(showsBody) ? 'no_raise' : 'nobody');
+  if (cause) return cause;
+  if (people.some(showsBody)) return 'no_raise';
+  if (someoneIsCutOff) return 'legs_cut_off';
+  return brightness < DARK ? 'too_dark' : 'nobody';
 }
 
 /** A face alone, as in a selfie or on a poster, is no player. */

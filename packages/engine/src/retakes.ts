@@ -13,6 +13,11 @@ export const RETAKES = {
     message:
       'This clip is too dark to find a player in. Film with more light, and with your whole body in the picture.',
   },
+  legs_cut_off: {
+    errorCode: 'poor_view',
+    message:
+      'Your legs are out of the picture, so we cannot see your whole shot. Step back until the camera shows your feet.',
+  },
   two_shooters: {
     errorCode: 'multiple_shooters',
     message: 'Two people shoot in this clip, so we cannot tell whose shot to score. Film again with only you shooting.',

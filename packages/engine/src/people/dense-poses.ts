@@ -19,7 +19,8 @@ export interface PosedFrames {
 
 /**
  * The shooter's pose through a window, in two interleaved passes. The second takes its crops from the first and sees
- * the picture mirrored, so that smoothing averages away what the model gets wrong on one side only.
+ * the picture mirrored, so that smoothing averages away what the model gets wrong on one side only. A glance gets
+ * only the first.
  */
 export async function findPoses(window: ShotWindow, signal?: AbortSignal): Promise<PosedFrames> {
   const { scanned, topSec, slowness } = window;
@@ -43,7 +44,7 @@ export async function findPoses(window: ShotWindow, signal?: AbortSignal): Promi
     firstPass.push(posing);
   }
   const first = (await Promise.all(firstPass)).flat();
-  if (first.length === 0) return { frames, poses: [] };
+  if (first.length === 0 || window.look === 'glance') return { frames, poses: first };
 
   const second = await posesOn(within(skipped, topSec, QUICK_PART, slowness), first, slowness, !mirrored, settings);
   return { frames, poses: [...first, ...second].sort((a, b) => a.sec - b.sec) };

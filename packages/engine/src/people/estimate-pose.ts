@@ -16,6 +16,8 @@ export interface Pose {
   presence: number;
   /** 0 to 1: how clearly the heatmap shows the main joints. Presence stays high on a lamp or a tree; this does not. */
   clarity: number;
+  /** The same for the head and shoulders alone. */
+  upperClarity: number;
   /** The crop that fits this pose, which need not be the one that it was found in. */
   crop: Crop;
 }
@@ -34,7 +36,8 @@ const TOP_POINT = 34;
 const VALUES_PER_LANDMARK = 5;
 const HEAT_RADIUS_CELLS = 3;
 const MIN_HEAT = 0.5;
-const MAIN_JOINTS = [NOSE, ...SHOULDERS, ...HIPS, ...KNEES];
+const UPPER_JOINTS = [NOSE, ...SHOULDERS];
+const MAIN_JOINTS = [...UPPER_JOINTS, ...HIPS, ...KNEES];
 
 /** Each landmark's counterpart on the other side of the body. From the ears on, they come in left–right pairs. */
 const OPPOSITE = Array.from({ length: BODY_LANDMARKS }, (_, index) =>
@@ -58,11 +61,13 @@ function readPose(outputs: ModelOutputs<PoseModel>, crop: Crop, sec: number): Po
     return refineByHeat(regressed, outputs.heatmap, landmark);
   });
   const locate = (landmark: number) => toPicture(crop, spots[landmark]!);
+  const clarityOf = (joints: number[]) => mean(joints.map((joint) => spots[joint]!.heat));
   const order = crop.mirrored ? OPPOSITE : [...OPPOSITE.keys()];
   return {
     sec,
     presence: outputs.presence[0]!,
-    clarity: mean(MAIN_JOINTS.map((joint) => spots[joint]!.heat)),
+    clarity: clarityOf(MAIN_JOINTS),
+    upperClarity: clarityOf(UPPER_JOINTS),
     crop: bodyCrop(locate(HIPS_POINT), locate(TOP_POINT)),
     landmarks: order.map((index) => ({
       ...locate(index),

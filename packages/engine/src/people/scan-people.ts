@@ -4,6 +4,8 @@ import { withFrameMemory } from '../video/frame-memory.ts';
 import type { Frame, Size } from '../video/frame.ts';
 import { readFrames, scaledSize, type Clip } from '../video/read-frames.ts';
 import { UnreadableVideoError } from '../video/unreadable-video.ts';
+import { between, KNEES } from './body.ts';
+import type { Pose } from './estimate-pose.ts';
 import { scalePose } from './move-pose.ts';
 import { coveringTiles, MotionMap } from './motion-map.ts';
 import { PeopleTracker, type Track } from './people-tracker.ts';
@@ -28,6 +30,8 @@ const REAL_PERSON = { poses: 3, clarity: { lite: 0.56, full: 0.62 } };
 export interface Scan {
   /** Everyone in the clip, a few times a second, in pixels of the displayed picture. */
   people: Track[];
+  /** Whether someone shows clearly down to about the waist, where the picture ends. They may be too little of a body to be among `people`. */
+  someoneIsCutOff: boolean;
   /** Of the brightest frame, from 0 to 1. */
   brightness: number;
 }
@@ -53,10 +57,17 @@ export async function scanPeople(clip: Clip, effort: Effort, onProgress?: (share
     }
   });
   if (!previous) throw new UnreadableVideoError('damaged');
+  const leastClarity = REAL_PERSON.clarity[model];
   const people = tracker.tracks
-    .filter((track) => track.filter(({ clarity }) => clarity >= REAL_PERSON.clarity[model]).length >= REAL_PERSON.poses)
+    .filter((track) => holdsOften(track, ({ clarity }) => clarity >= leastClarity))
     .map((track) => track.map((pose) => scalePose(pose, info.width / size.width)));
-  return { people, brightness };
+  const isCutOff = ({ upperClarity, landmarks }: Pose) =>
+    upperClarity >= leastClarity && between(landmarks, KNEES).y > size.height;
+  return { people, someoneIsCutOff: tracker.tracks.some((track) => holdsOften(track, isCutOff)), brightness };
+}
+
+function holdsOften(track: Track, holds: (pose: Pose) => boolean): boolean {
+  return track.filter(holds).length >= REAL_PERSON.poses;
 }
 
 /** Where to look for new people: everywhere at first, then where something moves, and more often while nobody is known. */

@@ -12,6 +12,7 @@ import { clamp } from '../body/geometry.ts';
 
 /** The seconds and the part of the picture around one arm raise. */
 export interface ShotWindow extends Pick<ArmRaise, 'topSec' | 'slowness'> {
+  look: Look;
   /** Upright and distinct, about 30 to a real second. They are decoded as they are read, and can be read once. */
   arriving: AsyncIterable<Frame>;
   /** The scanned poses, in the frames' pixels. */
@@ -25,8 +26,11 @@ export interface ShotWindow extends Pick<ArmRaise, 'topSec' | 'slowness'> {
   allocate: Allocate;
 }
 
-/** Real seconds around the top of the raise: from before the dip until after the landing. */
-const SPAN_SEC = { before: 1.35, after: 1.3 };
+/** A close look is for scoring a shot. A glance only has to tell whether a ball left the hand. */
+export type Look = 'close' | 'glance';
+
+/** Real seconds around the top of the raise: from before the dip until after the landing, or just the lift and the launch. */
+const SPAN_SEC = { close: { before: 1.35, after: 1.3 }, glance: { before: 0.8, after: 0.8 } };
 const NEEDED_SEC = { before: 1, after: 0.8 };
 const FRAMES_PER_SEC = 30;
 /** The pose model sees a person about 200 px tall, so more detail than this only costs time and memory. */
@@ -40,14 +44,14 @@ export function holdsWholeShot(
   shot: Pick<ArmRaise, 'topSec' | 'slowness'>,
   durationSec: number,
 ): boolean {
-  const held = spanOf(raise, SPAN_SEC, durationSec);
+  const held = spanOf(raise, SPAN_SEC.close, durationSec);
   const needed = spanOf(shot, NEEDED_SEC, durationSec);
   return held.fromSec <= needed.fromSec && held.toSec >= needed.toSec;
 }
 
 function spanOf(
   { topSec, slowness }: Pick<ArmRaise, 'topSec' | 'slowness'>,
-  reach: typeof SPAN_SEC,
+  reach: typeof NEEDED_SEC,
   durationSec: number,
 ) {
   return {
@@ -57,14 +61,14 @@ function spanOf(
 }
 
 /** Opens a window and lends it to `use`. The frames' memory is reused afterwards. */
-export function withShotWindow<T>(clip: Clip, raise: ArmRaise, use: (window: ShotWindow) => Promise<T>) {
-  return withFrameMemory((allocate) => use(openWindow(clip, raise, allocate)));
+export function withShotWindow<T>(clip: Clip, raise: ArmRaise, look: Look, use: (window: ShotWindow) => Promise<T>) {
+  return withFrameMemory((allocate) => use(openWindow(clip, raise, look, allocate)));
 }
 
-function openWindow(clip: Clip, raise: ArmRaise, allocate: Allocate): ShotWindow {
+function openWindow(clip: Clip, raise: ArmRaise, look: Look, allocate: Allocate): ShotWindow {
   const { info } = clip;
   const { topSec, slowness, quarterTurns } = raise;
-  const span = spanOf(raise, SPAN_SEC, info.durationSec);
+  const span = spanOf(raise, SPAN_SEC[look], info.durationSec);
   const everyNth = Math.max(1, Math.floor((info.fps * slowness) / FRAMES_PER_SEC + 0.4));
   const frameCount = ((span.toSec - span.fromSec) * info.fps) / everyNth + 3;
 
@@ -81,6 +85,7 @@ function openWindow(clip: Clip, raise: ArmRaise, allocate: Allocate): ShotWindow
   const scanned = raise.upright.map((pose) => scalePose(pose, zoom, { x: -cut.x, y: -cut.y }));
   const body = bodyBox(cropAt(scanned, topSec));
   return {
+    look,
     arriving: withoutRepeats(frames, body),
     allocate,
     body,
