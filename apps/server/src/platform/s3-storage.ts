@@ -45,7 +45,11 @@ export async function openS3Storage({ bucket: Bucket, endpoint, region, credenti
     async put(Key, localPath) {
       const { size } = await stat(localPath);
       const Body = createReadStream(localPath);
-      await client.send(new PutObjectCommand({ Bucket, Key, Body, ContentLength: size })).finally(() => Body.destroy());
+      // A success can arrive before the stream has seen its end, and destroying it then would strand the connection.
+      await client.send(new PutObjectCommand({ Bucket, Key, Body, ContentLength: size })).catch((error: unknown) => {
+        Body.destroy();
+        throw error;
+      });
     },
     async read(Key, range) {
       const Range = range && `bytes=${range.start}-${range.end}`;
