@@ -90,6 +90,21 @@ test('the video loops, slows, steps and jumps to each phase, and its overlay can
   await expect(button(page, 'Play')).toBeVisible();
 });
 
+test('a video that is slow to save plays from the server', async ({ server, phone, page }) => {
+  const user = await server.signUp();
+  const id = await seedAnalysis(server, user);
+  const { videoUrl } = (await user.get(`/analyses/${id}`)).body;
+  const videoPath = new URL(videoUrl, server.url).pathname;
+  // The app's own download is never answered. The player's requests are.
+  await page.route(
+    (url) => url.pathname === videoPath,
+    (route) => route.request().resourceType() === 'media' && route.continue(),
+  );
+  await phone.signIn(user, `/result/${id}`);
+  await expectVideoAt(page, shotScoring(70).phases.release);
+  await expect(stage(page).locator('video')).toHaveAttribute('src', /^http/);
+});
+
 test('a result leads with its score and fixes, labels what was not measured, and opens a row on its drill', async ({
   server,
   phone,

@@ -24,6 +24,9 @@ export function useAnalysis(id: string) {
   return { analysis, query, isReadingSaved: saved.isPending };
 }
 
+/** A video that takes longer than this to save is played from the server meanwhile. */
+const SAVING_PATIENCE_MS = 5000;
+
 /** Where to load a video or thumbnail from: undefined while it is on its way, null when it cannot be had. */
 export function useMediaUri(analysis: Pick<AnalysisSummary, 'id' | 'userId'>, kind: MediaKind, link: string | null) {
   const { id, userId } = analysis;
@@ -32,8 +35,17 @@ export function useMediaUri(analysis: Pick<AnalysisSummary, 'id' | 'userId'>, ki
 
   useEffect(() => {
     let current = true;
-    void mediaUri(userId, id, kind, usableLink).then((uri) => current && setFound({ id, uri }));
-    return () => void (current = false);
+    function settle(uri: string | null) {
+      if (current) setFound({ id, uri });
+      current = false;
+    }
+    void mediaUri(userId, id, kind, usableLink).then(settle);
+    const impatience =
+      kind === 'video' && usableLink ? setTimeout(settle, SAVING_PATIENCE_MS, api.url(usableLink)) : undefined;
+    return () => {
+      current = false;
+      clearTimeout(impatience);
+    };
   }, [userId, id, kind, usableLink]);
 
   return found?.id === id ? found.uri : undefined;
