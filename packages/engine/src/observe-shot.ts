@@ -2,7 +2,7 @@ import { CLIP_LIMITS, clipFormatProblem, type Retake } from '@shot-analysis/core
 import { partOf, SIDES } from './body/parts.ts';
 import type { ShotObservation } from './observation.ts';
 import { alsoShoots, observeRaise, releaseIn } from './observe-raise.ts';
-import { areTwoPeople, findArmRaises, type ArmRaise } from './people/arm-raises.ts';
+import { areTwoPeople, findArmRaises, mayRepeat, type ArmRaise } from './people/arm-raises.ts';
 import type { Track } from './people/people-tracker.ts';
 import { scanPeople, type Effort } from './people/scan-people.ts';
 import { RETAKES, type RetakeCause } from './retakes.ts';
@@ -69,7 +69,7 @@ async function search(clip: Clip, effort: Effort, onProgress?: (share: number) =
       onProgress?.(PROGRESS.measured);
       const byOthers = raises.filter((other) => areTwoPeople(other.person, raise.person));
       for (const other of byOthers) if (await alsoShoots(clip, other)) return 'two_shooters';
-      const untried = raises.slice(index + 1).filter((other) => !byOthers.includes(other));
+      const untried = raises.slice(index + 1).filter((other) => !byOthers.includes(other) && mayRepeat(raise, other));
       return withRemarkOnOtherShots(clip, observation, untried);
     }
     cause ??= observation;

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { drawShot, type DrawnOptions } from '../../test-support/drawn-shooter/index.ts';
-import { areTwoPeople, findArmRaises } from './arm-raises.ts';
+import { areTwoPeople, findArmRaises, mayRepeat } from './arm-raises.ts';
 import { turnPose } from './move-pose.ts';
 import type { Track } from './people-tracker.ts';
 import { showsShootingMotion } from './shooting-motion.ts';
@@ -28,6 +28,16 @@ describe('findArmRaises', () => {
 
   it('finds none in dribbling', () => {
     expect(findArmRaises(trueTrack({ scene: { action: 'stand', dribbles: 2 } }), PICTURE)).toEqual([]);
+  });
+
+  it('puts a shot before a one-armed raise, and takes only a like lift for a second shot', () => {
+    const track = trueTrack();
+    const handOnHip = track.map((pose) => ({ ...pose, landmarks: pose.landmarks.with(15, pose.landmarks[23]!) }));
+    const alreadyUp = track.filter(({ sec }) => sec >= 1.51);
+    const [shot, wave, hold] = [track, handOnHip, alreadyUp].map((poses) => findArmRaises(poses, PICTURE)[0]!);
+    expect(wave.promise).toBeLessThan(shot.promise / 2);
+    expect([shot, wave, hold].map((other) => mayRepeat(shot, other))).toEqual([true, false, false]);
+    expect(mayRepeat(wave, wave)).toBe(true);
   });
 
   it('notices slow motion', () => {

@@ -19,6 +19,10 @@ export interface ArmRaise {
   topSec: number;
   /** How many times slower than a real shot the hand rose; 1 at the least. */
   slowness: number;
+  /** Whether the hand was seen to come up from below the head, rather than being up there already. */
+  isLifted: boolean;
+  /** Whether the other hand went over the shoulders too, as a guide hand does and a wave's or a mime's does not. */
+  isTwoHanded: boolean;
   /** Higher for a raise that is more like a shot and better filmed. */
   promise: number;
 }
@@ -30,6 +34,11 @@ const SLOWEST_REAL_RISE = 0.8;
 const MAX_SLOWNESS = 8;
 const MIN_POSES_TOGETHER = 3;
 const RISE_LOOK_BACK_SEC = 3;
+/** Real seconds before the top in which a lift begins, and on either side of it in which the guide hand is up. */
+const LIFT_SEC = 1.5;
+const GUIDE_HAND_SEC = 0.4;
+/** Form shooting is done with one hand, so such a raise is still looked at, only later. */
+const ONE_HANDED_PROMISE = 0.3;
 
 export function findArmRaises(person: Track, picture: Size): ArmRaise[] {
   const quarterTurns = turnsToUpright(person);
@@ -47,9 +56,19 @@ export function findArmRaises(person: Track, picture: Size): ArmRaise[] {
     const slowness = top > 0 ? clamp(SLOWEST_REAL_RISE / rise, 1, MAX_SLOWNESS) : 1;
     const filmed = Math.min(1, topSec - upright[0]!.sec) + Math.min(1, upright.at(-1)!.sec - topSec);
     const feet = mean(ANKLES.map((ankle) => upright[top]!.landmarks[ankle]!.visibility));
-    const promise = statureOf([upright[top]!]) * clamp(peak / REACH.full, 0, 1) * (1 + filmed) * (1 + feet);
-    return { person, quarterTurns, upright, stature, topSec, slowness, promise };
+    const posesIn = (from: number, to: number) =>
+      upright.filter(({ sec }) => sec >= topSec + from * slowness && sec <= topSec + to * slowness);
+    const isLifted = posesIn(-LIFT_SEC, 0).some((pose) => reachOf(pose) < REACH.raised);
+    const isTwoHanded = posesIn(-GUIDE_HAND_SEC, GUIDE_HAND_SEC).some(hasBothHandsUp);
+    const likeAShot = clamp(peak / REACH.full, 0, 1) * (isTwoHanded ? 1 : ONE_HANDED_PROMISE);
+    const promise = statureOf([upright[top]!]) * likeAShot * (1 + filmed) * (1 + feet);
+    return { person, quarterTurns, upright, stature, topSec, slowness, isLifted, isTwoHanded, promise };
   });
+}
+
+/** Whether a raise could be a second shot of the kind that the same player is known to have taken. */
+export function mayRepeat(shot: ArmRaise, other: ArmRaise): boolean {
+  return other.isLifted && (other.isTwoHanded || !shot.isTwoHanded);
 }
 
 /** Only two tracks that are in the picture at the same time are surely two people, rather than one lost and found. */
@@ -66,6 +85,10 @@ function turnsToUpright(track: Track): QuarterTurns {
 
 function higherWristY({ landmarks }: Pose): number {
   return Math.min(...WRISTS.map((wrist) => landmarks[wrist]!.y));
+}
+
+function hasBothHandsUp({ landmarks }: Pose): boolean {
+  return WRISTS.every((wrist) => landmarks[wrist]!.y < between(landmarks, SHOULDERS).y);
 }
 
 /** How far the higher wrist is over the shoulders, in statures. */
