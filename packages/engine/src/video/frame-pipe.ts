@@ -7,14 +7,17 @@ import { Readable } from 'node:stream';
 
 /** ffmpeg decodes this far ahead while the models work. */
 const FRAMES_AHEAD = 6;
+/** A socket's path is silently cut after about 100 bytes, which would put it outside its folder. */
+const LONGEST_TMPDIR_BYTES = 80;
 
 /**
  * A pipe that reads each frame straight into the memory that `allocate` gives it. A child's own stdout makes a new
  * buffer for every 64 kB, which keeps the garbage collector running, and only a socket that we connect can avoid that.
  */
 export async function openFramePipe(allocate: () => Uint8Array): Promise<{ writeEnd: Socket; frames: Readable }> {
+  const parent = Buffer.byteLength(tmpdir()) <= LONGEST_TMPDIR_BYTES ? tmpdir() : '/tmp';
   // No other user can enter this folder.
-  const folder = await mkdtemp(join(tmpdir(), 'frames-'));
+  const folder = await mkdtemp(join(parent, 'frames-'));
   const path = join(folder, 'pipe');
   const server = createServer({ pauseOnConnect: true });
   try {

@@ -1,6 +1,7 @@
+import { mkdir, readdir } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 import { setTimeout } from 'node:timers/promises';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { clipFolder, H264 } from '../../test-support/clip-files.ts';
 import { brightnessOf } from './brightness.ts';
 import type { Frame } from './frame.ts';
@@ -8,7 +9,7 @@ import { probeVideo } from './probe-video.ts';
 import { readFrames, type FrameRequest } from './read-frames.ts';
 import { withoutRepeats } from './repeated-frames.ts';
 
-const { make } = clipFolder();
+const { make, pathOf } = clipFolder();
 const source = (graph: string) => ['-f', 'lavfi', '-i', graph];
 const PATTERN = source('testsrc2=s=160x90:r=30:d=2');
 
@@ -44,6 +45,17 @@ describe('readFrames', () => {
     }
     const pixels = (frames: Frame[]) => Buffer.concat(frames.map(({ rgb }) => rgb));
     expect(pixels(slowly).equals(pixels((await framesOf(path)).slice(0, 40)))).toBe(true);
+  });
+
+  it('works when the temporary folder has a long path, and leaves nothing in it', async () => {
+    const path = await make('any.mp4', ...PATTERN, ...H264);
+    const folder = pathOf('long'.repeat(30));
+    await mkdir(folder);
+    vi.stubEnv('TMPDIR', folder);
+    onTestFinished(() => void vi.unstubAllEnvs());
+    const reads = await Promise.all([framesOf(path), framesOf(path)]);
+    expect(reads.map((frames) => frames.length)).toEqual([60, 60]);
+    expect(await readdir(folder)).toEqual([]);
   });
 
   it('thins, turns and cuts', async () => {
