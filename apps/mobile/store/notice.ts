@@ -19,3 +19,9 @@ export function notify(notice: Notice | string): void {
 export function dismissNotice(): void {
   useNotice.setState({ notice: null });
 }
+
+/** An error, or an offer such as Undo, stays. */
+export function dismissPlainNotice(): void {
+  const { notice } = useNotice.getState();
+  if (!notice?.action && notice?.tone !== 'error') dismissNotice();
+}

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { MOTION, SPACE } from '@/constants/layout';
 import { confirmDiscard } from '@/store/confirmation';
+import { dismissPlainNotice } from '@/store/notice';
 import { useCoverScreens } from './behind-sheets';
 import { createSheetParts } from './sheet-parts';
 import { useCloseRequest } from './use-close-request';
@@ -40,6 +41,8 @@ export function Sheet({ title, onClose, dirty, footer, children }: SheetProps) {
 
   useEffect(() => {
     Keyboard.dismiss();
+    // An earlier message would lie over the sheet's buttons.
+    dismissPlainNotice();
     frame.setState({ released: false });
     modal.current?.present();
     return () => {

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { drawShot, type DrawnOptions } from '../../test-support/drawn-shooter/index.ts';
 import { areTwoPeople, findArmRaises, mayRepeat } from './arm-raises.ts';
-import { turnPose } from './move-pose.ts';
+import { scalePose, turnPose } from './move-pose.ts';
 import type { Track } from './people-tracker.ts';
 import { showsShootingMotion } from './shooting-motion.ts';
 
@@ -57,10 +57,12 @@ describe('findArmRaises', () => {
   });
 });
 
-it('takes a track that was lost and found for one person', () => {
+it('takes a track that was lost and found, or tracked twice, for one person', () => {
   const track = trueTrack();
   expect(areTwoPeople(track.slice(0, 5), track.slice(6))).toBe(false);
-  expect(areTwoPeople(track, trueTrack())).toBe(true);
+  const movedBy = (x: number) => track.map((pose) => scalePose(pose, 1, { x, y: 0 }));
+  expect(areTwoPeople(track, movedBy(5))).toBe(false);
+  expect(areTwoPeople(track, movedBy(50))).toBe(true);
 });
 
 it('tells a shooting motion from a catch, which is the same motion backwards', () => {

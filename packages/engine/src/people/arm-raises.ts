@@ -1,10 +1,10 @@
 import type { Size } from '../video/frame.ts';
 import type { QuarterTurns } from '../video/read-frames.ts';
-import { ANKLES, between, SHOULDERS, statureOf, WRISTS } from './body.ts';
+import { ANKLES, between, NOSE, SHOULDERS, statureOf, WRISTS } from './body.ts';
 import type { Pose } from './estimate-pose.ts';
 import { turnPose } from './move-pose.ts';
 import type { Track } from './people-tracker.ts';
-import { clamp } from '../body/geometry.ts';
+import { clamp, distance } from '../body/geometry.ts';
 import { mean } from '../body/signal.ts';
 
 /** A hand going up over the head. Only the ball can say whether it was a shot. */
@@ -33,6 +33,8 @@ const REACH = { raised: 0.11, lowered: 0.03, nearTop: 0.04, sink: 0.08, full: 0.
 const SLOWEST_REAL_RISE = 0.8;
 const MAX_SLOWNESS = 8;
 const MIN_POSES_TOGETHER = 3;
+/** Statures: about half a head's width. */
+const SAME_HEAD = 0.06;
 const RISE_LOOK_BACK_SEC = 3;
 /** Real seconds before the top in which a lift begins, and on either side of it in which the guide hand is up. */
 const LIFT_SEC = 1.5;
@@ -71,10 +73,14 @@ export function mayRepeat(shot: ArmRaise, other: ArmRaise): boolean {
   return other.isLifted && (other.isTwoHanded || !shot.isTwoHanded);
 }
 
-/** Only two tracks that are in the picture at the same time are surely two people, rather than one lost and found. */
+/** Only two heads that are in the picture at the same time are surely two people, rather than one lost and found or tracked twice. */
 export function areTwoPeople(a: Track, b: Track): boolean {
-  const moments = new Set(a.map(({ sec }) => sec));
-  return a !== b && b.filter(({ sec }) => moments.has(sec)).length >= MIN_POSES_TOGETHER;
+  const posesOfA = new Map(a.map((pose) => [pose.sec, pose]));
+  const hasOwnHead = (pose: Pose) => {
+    const other = posesOfA.get(pose.sec);
+    return other && distance(pose.landmarks[NOSE]!, other.landmarks[NOSE]!) > SAME_HEAD * statureOf([pose, other]);
+  };
+  return b.filter(hasOwnHead).length >= MIN_POSES_TOGETHER;
 }
 
 function turnsToUpright(track: Track): QuarterTurns {
