@@ -114,7 +114,12 @@ test('a coach buys a pack for a chosen team, and moves one whose team has gone',
   const coach = await server.signUp({ displayName: 'Coach A' });
   await succeeded(coach.post('/teams', { name: 'Hawks' }));
   const owls = await succeeded(coach.post('/teams', { name: 'Owls' }));
-  await phone.signIn(coach, '/shop');
+  await phone.signIn(coach, `/team/${owls.id}`);
+  await button(page, 'Assign').click();
+  await button(page, 'Buy a team pack').click();
+  await expect(button(page, 'Team: Owls')).toBeInViewport();
+  await button(page, 'Team: Owls').click();
+  await page.getByRole('radio', { name: 'Hawks' }).click();
   await button(page, 'Team: Hawks').click();
   await page.getByRole('radio', { name: 'Owls' }).click();
   await buyButton(page, '10 team analyses').click();

@@ -29,6 +29,7 @@ test('acceptance 9: Assign refuses 3 each for 4 players from a balance of 10', a
   await screenshot(page, 'assign');
 
   await page.getByLabel('Analyses each').fill('2');
+  await expect(page.getByRole('alert')).toBeHidden();
   await inDialog(page, 'Assign').click();
   await expect(figure(page, 'Team balance: 2')).toBeVisible();
   await expect(figure(playerPhone.page, 'Your analyses from this team: 2')).toBeVisible();

@@ -1,6 +1,7 @@
 import { CATALOGUE, type ProductKind, type Team } from '@shot-analysis/core';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { Button, Card, DropDown, Section, Text } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import type { StoreProduct } from '@/services/billing/billing';
@@ -20,27 +21,44 @@ export function TokensSection({ owned, checkout }: { owned: number; checkout: Ch
   );
 }
 
-/** Draws nothing for someone who coaches no team. */
-export function TeamPacksSection({ teams, checkout }: { teams: Team[]; checkout: Checkout }) {
+interface TeamPacksProps {
+  teams: Team[];
+  checkout: Checkout;
+  scrollTo: (y: number) => void;
+}
+
+/** Draws nothing for someone who coaches no team. `/shop?team=ID` opens Shop here, with that team chosen. */
+export function TeamPacksSection({ teams, checkout, scrollTo }: TeamPacksProps) {
+  const askedId = useLocalSearchParams<{ team?: string }>().team;
   const [chosenId, setChosenId] = useState<string>();
   const team = teams.find(({ id }) => id === chosenId) ?? teams[0];
   if (!team) return null;
 
+  function arrive({ nativeEvent }: LayoutChangeEvent) {
+    if (!askedId) return;
+    setChosenId(askedId);
+    scrollTo(nativeEvent.layout.y);
+    router.setParams({ team: undefined });
+  }
+
   return (
-    <Section title="Team packs">
-      {teams.length > 1 && (
-        <DropDown
-          label="Team"
-          options={teams.map(({ id, name }) => ({ value: id, label: name }))}
-          value={team.id}
-          onChange={setChosenId}
-        />
-      )}
-      <Text variant="detail" tone="muted">
-        {team.name} has {countAnalyses(team.analysisBalance ?? 0)} to assign. A pack adds to that balance.
-      </Text>
-      <Packs kind="team_pack" teamId={team.id} checkout={checkout} />
-    </Section>
+    // A tab stays mounted, so it takes a new key to be laid out again.
+    <View key={askedId} onLayout={arrive}>
+      <Section title="Team packs">
+        {teams.length > 1 && (
+          <DropDown
+            label="Team"
+            options={teams.map(({ id, name }) => ({ value: id, label: name }))}
+            value={team.id}
+            onChange={setChosenId}
+          />
+        )}
+        <Text variant="detail" tone="muted">
+          {team.name} has {countAnalyses(team.analysisBalance ?? 0)} to assign. A pack adds to that balance.
+        </Text>
+        <Packs kind="team_pack" teamId={team.id} checkout={checkout} />
+      </Section>
+    </View>
   );
 }
 

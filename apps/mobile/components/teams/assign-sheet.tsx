@@ -1,6 +1,6 @@
 import { assignmentFormSchema, type Team, type TeamMember } from '@shot-analysis/core';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Button, Field, FormField, Sheet, Toggle } from '@/components/ui';
@@ -22,9 +22,14 @@ export function AssignSheet({ team, members, onClose }: AssignSheetProps) {
   // One id for the sheet, so that pressing Assign again after a lost reply moves nothing twice.
   const [clientId] = useState(newId);
   const form = useZodForm(assignmentFormSchema, { userIds: [], count: '1' });
-  const chosen = assignmentFormSchema.safeParse(useWatch({ control: form.control })).data;
+  const typed = useWatch({ control: form.control });
+  const chosen = assignmentFormSchema.safeParse(typed).data;
   const needed = chosen ? chosen.userIds.length * chosen.count : 0;
   const balance = team.analysisBalance ?? 0;
+
+  // A refusal is about the players and count that were sent.
+  const { clearErrors } = form;
+  useEffect(() => clearErrors('root'), [typed, clearErrors]);
 
   const submit = form.submit(async (assignment) => {
     await assignAnalyses(team.id, { ...assignment, clientId });
@@ -65,7 +70,12 @@ export function AssignSheet({ team, members, onClose }: AssignSheetProps) {
         selectTextOnFocus
       />
       {(balance === 0 || needed > balance) && (
-        <Button label="Buy a team pack" variant="link" compact onPress={() => router.dismissTo('/shop')} />
+        <Button
+          label="Buy a team pack"
+          variant="link"
+          compact
+          onPress={() => router.dismissTo(`/shop?team=${team.id}`)}
+        />
       )}
     </Sheet>
   );

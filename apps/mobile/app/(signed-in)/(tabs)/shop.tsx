@@ -85,7 +85,11 @@ export default function ShopScreen() {
               <PlansSection credits={credits.data} checkout={checkout} />
               {!blocked && <TokensSection owned={credits.data.tokenBalance} checkout={checkout} />}
               <SampleLink />
-              <TeamPacksSection teams={coached} checkout={checkout} />
+              <TeamPacksSection
+                teams={coached}
+                checkout={checkout}
+                scrollTo={(y) => scroll.current?.scrollTo({ y, animated: false })}
+              />
             </>
           )}
           <ManageSection credits={credits.data} open={open} />
