@@ -38,6 +38,12 @@ describe('analyzeClip', () => {
     expect(shot.remarks).toEqual([expect.stringContaining('more than one shot')]);
   });
 
+  it('notices a second shot in which the guide hand drops', async () => {
+    const inputs = ['-i', await smallClip(), '-i', await drawnClip({ camera: SMALL, form: { guideHand: 'drops' } })];
+    const outcome = await analyzeClip(await make('dropped.mp4', ...inputs, '-lavfi', 'concat', ...H264));
+    expect(outcome).toMatchObject({ remarks: [expect.stringContaining('more than one shot')] });
+  });
+
   it.each([
     ['two shooters', 'multiple_shooters', 'only you shooting', { company: 'second_shooter' }],
     ['dribbling', 'no_release', 'never went up', { action: 'stand', dribbles: 1, durationSec: 1.5 }],

@@ -2,7 +2,8 @@ import { CLIP_LIMITS, clipFormatProblem, type Retake } from '@shot-analysis/core
 import { partOf, SIDES } from './body/parts.ts';
 import type { ShotObservation } from './observation.ts';
 import { alsoShoots, observeRaise, releaseIn } from './observe-raise.ts';
-import { areTwoPeople, findArmRaises, mayRepeat, type ArmRaise } from './people/arm-raises.ts';
+import { findArmRaises, type ArmRaise } from './people/arm-raises.ts';
+import { likeliestShots, raisesByOthers } from './people/choose-raises.ts';
 import type { Track } from './people/people-tracker.ts';
 import { scanPeople, type Effort } from './people/scan-people.ts';
 import { RETAKES, type RetakeCause } from './retakes.ts';
@@ -21,9 +22,6 @@ export interface ObserveOptions {
 export type Observed = { status: 'observed'; observation: ShotObservation } | ({ status: 'failed' } & Retake);
 
 const LENGTH_SEC = { least: 0.5, most: 60 };
-const MAX_RAISES = 8;
-/** Someone this much smaller than the nearest player with an arm up is on another court. */
-const BACKGROUND_STATURE_SHARE = 0.4;
 const SAME_SHOT_SEC = 1;
 const VISIBLE = 0.8;
 const DARK = 0.12;
@@ -61,15 +59,16 @@ async function search(clip: Clip, effort: Effort, onProgress?: (share: number) =
   const { people, someoneIsCutOff, brightness } = await scanPeople(clip, effort, (share) =>
     onProgress?.(from + share * (to - from)),
   );
-  const raises = inTheForeground(people.flatMap((person) => findArmRaises(person, clip.info)));
+  const everyRaise = people.flatMap((person) => findArmRaises(person, clip.info));
+  const raises = likeliestShots(everyRaise);
   let cause: RetakeCause | undefined;
   for (const [index, raise] of raises.entries()) {
     const observation = await observeRaise(clip, raise);
     if (typeof observation !== 'string') {
       onProgress?.(PROGRESS.measured);
-      const byOthers = raises.filter((other) => areTwoPeople(other.person, raise.person));
+      const byOthers = raisesByOthers(everyRaise, raise);
       for (const other of byOthers) if (await alsoShoots(clip, other)) return 'two_shooters';
-      const untried = raises.slice(index + 1).filter((other) => !byOthers.includes(other) && mayRepeat(raise, other));
+      const untried = raises.slice(index + 1).filter((other) => !byOthers.includes(other) && other.isLifted);
       return withRemarkOnOtherShots(clip, observation, untried);
     }
     cause ??= observation;
@@ -83,15 +82,6 @@ async function search(clip: Clip, effort: Effort, onProgress?: (share: number) =
 /** A face alone, as in a selfie or on a poster, is no player. */
 function showsBody(person: Track): boolean {
   return person.some((pose) => SIDES.some((side) => partOf(pose, side, 'knee').visibility > VISIBLE));
-}
-
-/** The raises worth a close look, the clearest first. */
-function inTheForeground(raises: ArmRaise[]): ArmRaise[] {
-  const nearest = Math.max(...raises.map(({ stature }) => stature));
-  return raises
-    .filter(({ stature }) => stature >= BACKGROUND_STATURE_SHARE * nearest)
-    .sort((a, b) => b.promise - a.promise)
-    .slice(0, MAX_RAISES);
 }
 
 async function withRemarkOnOtherShots(clip: Clip, observation: ShotObservation, raises: ArmRaise[]) {

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { drawShot, type DrawnOptions } from '../../test-support/drawn-shooter/index.ts';
-import { areTwoPeople, findArmRaises, mayRepeat } from './arm-raises.ts';
+import { areTwoPeople, findArmRaises } from './arm-raises.ts';
+import { likeliestShots, raisesByOthers } from './choose-raises.ts';
 import { scalePose, turnPose } from './move-pose.ts';
 import type { Track } from './people-tracker.ts';
 import { showsShootingMotion } from './shooting-motion.ts';
@@ -30,14 +31,13 @@ describe('findArmRaises', () => {
     expect(findArmRaises(trueTrack({ scene: { action: 'stand', dribbles: 2 } }), PICTURE)).toEqual([]);
   });
 
-  it('puts a shot before a one-armed raise, and takes only a like lift for a second shot', () => {
+  it('puts a shot before a one-armed raise, and tells a lift from a hand that is already up', () => {
     const track = trueTrack();
     const handOnHip = track.map((pose) => ({ ...pose, landmarks: pose.landmarks.with(15, pose.landmarks[23]!) }));
     const alreadyUp = track.filter(({ sec }) => sec >= 1.51);
     const [shot, wave, hold] = [track, handOnHip, alreadyUp].map((poses) => findArmRaises(poses, PICTURE)[0]!);
     expect(wave.promise).toBeLessThan(shot.promise / 2);
-    expect([shot, wave, hold].map((other) => mayRepeat(shot, other))).toEqual([true, false, false]);
-    expect(mayRepeat(wave, wave)).toBe(true);
+    expect([shot, wave, hold].map(({ isLifted }) => isLifted)).toEqual([true, true, false]);
   });
 
   it('notices slow motion', () => {
@@ -63,6 +63,15 @@ it('takes a track that was lost and found, or tracked twice, for one person', ()
   const movedBy = (x: number) => track.map((pose) => scalePose(pose, 1, { x, y: 0 }));
   expect(areTwoPeople(track, movedBy(5))).toBe(false);
   expect(areTwoPeople(track, movedBy(50))).toBe(true);
+});
+
+it('checks a second player however many clearer raises the shooter has', () => {
+  const near = trueTrack();
+  const farther = near.map((pose) => scalePose(pose, 0.7, { x: 0, y: 0 }));
+  const [shot, rival] = [near, farther].map((track) => findArmRaises(track, PICTURE)[0]!);
+  const raises = [rival, ...Array.from({ length: 20 }, () => shot)];
+  expect(likeliestShots(raises)).not.toContain(rival);
+  expect(raisesByOthers(raises, shot)).toEqual([rival]);
 });
 
 it('tells a shooting motion from a catch, which is the same motion backwards', () => {

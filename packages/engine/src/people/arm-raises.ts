@@ -21,8 +21,6 @@ export interface ArmRaise {
   slowness: number;
   /** Whether the hand was seen to come up from below the head, rather than being up there already. */
   isLifted: boolean;
-  /** Whether the other hand went over the shoulders too, as a guide hand does and a wave's or a mime's does not. */
-  isTwoHanded: boolean;
   /** Higher for a raise that is more like a shot and better filmed. */
   promise: number;
 }
@@ -39,7 +37,7 @@ const RISE_LOOK_BACK_SEC = 3;
 /** Real seconds before the top in which a lift begins, and on either side of it in which the guide hand is up. */
 const LIFT_SEC = 1.5;
 const GUIDE_HAND_SEC = 0.4;
-/** Form shooting is done with one hand, so such a raise is still looked at, only later. */
+/** One hand up is often a wave or a mime, but also form shooting or a dropped guide hand, so it is only looked at later. */
 const ONE_HANDED_PROMISE = 0.3;
 
 export function findArmRaises(person: Track, picture: Size): ArmRaise[] {
@@ -64,13 +62,8 @@ export function findArmRaises(person: Track, picture: Size): ArmRaise[] {
     const isTwoHanded = posesIn(-GUIDE_HAND_SEC, GUIDE_HAND_SEC).some(hasBothHandsUp);
     const likeAShot = clamp(peak / REACH.full, 0, 1) * (isTwoHanded ? 1 : ONE_HANDED_PROMISE);
     const promise = statureOf([upright[top]!]) * likeAShot * (1 + filmed) * (1 + feet);
-    return { person, quarterTurns, upright, stature, topSec, slowness, isLifted, isTwoHanded, promise };
+    return { person, quarterTurns, upright, stature, topSec, slowness, isLifted, promise };
   });
-}
-
-/** Whether a raise could be a second shot of the kind that the same player is known to have taken. */
-export function mayRepeat(shot: ArmRaise, other: ArmRaise): boolean {
-  return other.isLifted && (other.isTwoHanded || !shot.isTwoHanded);
 }
 
 /** Only two heads that are in the picture at the same time are surely two people, rather than one lost and found or tracked twice. */
