@@ -73,7 +73,7 @@ describe('inputs that break other shot analysers', () => {
   });
 
   it('reads a variable frame rate by its time stamps', async () => {
-    const thinnedAtFirst = ['-vf', "select='gt(t,1)+not(mod(n,3))'", '-vsync', 'vfr'];
+    const thinnedAtFirst = ['-vf', "select='gt(t,1)+not(mod(n,3))'", '-fps_mode', 'vfr'];
     const shot = await scored(make('uneven.mp4', '-i', plain, ...thinnedAtFirst, ...H264));
     expectTextbook(shot, reference.releaseSec, FRAME_SEC);
   });

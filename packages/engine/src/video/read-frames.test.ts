@@ -24,7 +24,7 @@ const frameNumbers = (frames: Frame[]) => frames.map(({ sec }) => Math.round(sec
 
 describe('readFrames', () => {
   it('gives each frame of an uneven clip its own time, also after seeking', async () => {
-    const path = await make('uneven.mp4', ...PATTERN, '-vf', "select='mod(n+1,3)'", '-vsync', 'vfr', ...H264);
+    const path = await make('uneven.mp4', ...PATTERN, '-vf', "select='mod(n+1,3)'", '-fps_mode', 'vfr', ...H264);
     expect(frameNumbers(await framesOf(path)).slice(0, 6)).toEqual([0, 1, 3, 4, 6, 7]);
     expect(frameNumbers(await framesOf(path, { span: { fromSec: 0.99, toSec: 1.15 } }))).toEqual([30, 31, 33, 34]);
   });

@@ -104,7 +104,7 @@ function decodeArgs({ path, info }: Clip, { size, quarterTurns = 0, cut, span, m
       '0:V:0',
       '-vf',
       filters.join(','),
-      '-vsync',
+      '-fps_mode',
       'passthrough',
       '-threads',
       '1',
