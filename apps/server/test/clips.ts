@@ -49,3 +49,21 @@ export function withEndlessIndex(mp4: Buffer): Buffer {
   set('elst', 8, longest);
   return changed;
 }
+
+/** An MP4 or MOV that players turn a quarter clockwise. Each ffmpeg release has another option for this. */
+export function withRotationTag(clip: Buffer): Buffer {
+  const tagged = Buffer.from(clip);
+  const matrix = tagged.lastIndexOf('tkhd') + 44;
+  [0, 0x10000, 0, -0x10000, 0].forEach((value, index) => tagged.writeInt32BE(value, matrix + 4 * index));
+  return tagged;
+}
+
+/** A silent clip that shows the same picture as `clip`, but is stored on its side as a phone stores it. */
+export function storedOnItsSide(clip: Buffer, encoding: string[] = []): Promise<Buffer> {
+  return inTempFolder(async (folder) => {
+    const path = join(folder, 'clip');
+    await writeFile(path, clip);
+    const turned = ['-an', '-vf', 'transpose=cclock', '-preset', 'veryfast', ...encoding];
+    return withRotationTag(await makeClip('mp4', ['-i', path, ...turned]));
+  });
+}

@@ -58,11 +58,15 @@ async function scoreAndSettle(
 
   await withUploadedClip(services, claim.id, async (clip, folder) => {
     const [videoPath, thumbPath] = [join(folder, 'video.mp4'), join(folder, 'thumb.jpg')];
+    const retaken = new AbortController();
     // Side by side, because the player is waiting; both end before the folder goes.
-    const scoring = analyzeClip(clip, { hand, level, age, signal, probed });
+    const scoring = analyzeClip(clip, { hand, level, age, signal, probed }).then((outcome) => {
+      if (outcome.status === 'failed') retaken.abort();
+      return outcome;
+    });
     const copying = Promise.resolve(probed ?? probeVideo(clip, { signal })).then(async (video) => {
-      await writePlaybackCopy(clip, video, videoPath, { signal });
-      return video;
+      const limits = { signal: AbortSignal.any([signal, retaken.signal]) };
+      return { video, ...(await writePlaybackCopy(clip, video, videoPath, limits)) };
     });
     await Promise.allSettled([scoring, copying]);
 
@@ -70,12 +74,13 @@ async function scoreAndSettle(
     if (outcome.status === 'failed') return failAnalysis(services, claim, outcome);
 
     const { status: _, ...shot } = outcome;
-    const moment = { video: await copying, atSec: shot.phases.set ?? shot.releaseSec };
+    const { video, hasRotationTag } = await copying;
+    const moment = { video, atSec: shot.phases.set ?? shot.releaseSec };
     const [videoKey, { size: videoBytes }, thumbKey] = await Promise.all([
       storeFile(services, videoPath, 'mp4'),
       stat(videoPath),
       writeThumbnail(videoPath, moment, thumbPath, { signal }).then(() => storeFile(services, thumbPath, 'jpg')),
     ]);
-    await finishAnalysis(services, claim, shot, { videoKey, videoBytes, thumbKey });
+    await finishAnalysis(services, claim, shot, { videoKey, videoBytes, thumbKey, videoNeedsTurning: hasRotationTag });
   });
 }

@@ -10,6 +10,7 @@ import type { Services } from '../platform/services.ts';
 import type { Storage } from '../platform/storage.ts';
 import { MEDIA_KINDS, sessionIdInPass, type MediaKind } from './media-links.ts';
 import { findOwnAnalysis } from './records.ts';
+import { findOnceTurned } from './turn-video.ts';
 
 export const mediaRoutes: Routes = (api, services) => {
   for (const kind of MEDIA_KINDS) {
@@ -21,7 +22,10 @@ export const mediaRoutes: Routes = (api, services) => {
     api.get(`/analyses/:id/${kind}`, { ...PUBLIC, schema }, async (request, reply) => {
       const { id } = request.params;
       const viewerId = await findViewerId(services, request, { id, kind, pass: request.query.pass });
-      const { videoKey, videoBytes, thumbKey } = await findOwnAnalysis(services.db, viewerId, id);
+      const { videoKey, videoBytes, thumbKey } =
+        kind === 'video'
+          ? await findOnceTurned(services, viewerId, id)
+          : await findOwnAnalysis(services.db, viewerId, id);
       if (!videoKey || !videoBytes || !thumbKey) throw notFound('analysis');
       if (kind === 'thumbnail') return reply.type('image/jpeg').send(await services.storage.read(thumbKey));
       return sendVideo(services.storage, { key: videoKey, size: videoBytes }, request.headers.range, reply);

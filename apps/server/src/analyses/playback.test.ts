@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { probeVideo, runFfmpeg } from '@shot-analysis/engine';
 import { afterAll, expect, it } from 'vitest';
 import { SAMPLE_CLIP } from '../../test/analyses.ts';
-import { describeClip } from '../../test/clips.ts';
+import { describeClip, withRotationTag } from '../../test/clips.ts';
 import { writePlaybackCopy } from './playback.ts';
 
 const folder = await mkdtemp(join(tmpdir(), 'shot-analysis-playback-'));
@@ -28,11 +28,7 @@ it("turns a phone's rotated HDR HEVC into upright SDR H.264", async () => {
     ...['-c:v', 'libx265', '-preset', 'ultrafast', '-x265-params', 'log-level=none'],
     ...['-color_trc', 'arib-std-b67', '-color_primaries', 'bt2020', '-colorspace', 'bt2020nc', flat],
   ]);
-  // The track's matrix is written by hand, because each ffmpeg release has another option for it.
-  const bytes = await readFile(flat);
-  const matrix = bytes.indexOf('tkhd') + 44;
-  [0, 0x10000, 0, -0x10000, 0].forEach((value, index) => bytes.writeInt32BE(value, matrix + 4 * index));
-  await writeFile(tagged, bytes);
+  await writeFile(tagged, withRotationTag(await readFile(flat)));
   expect(await probeVideo(tagged)).toMatchObject({ rotation: 90, isHdr: true });
 
   const [stream] = (await describeClip(await readFile(await playbackCopyOf(tagged)))).streams;

@@ -7,10 +7,10 @@ const WITHOUT_CAMERA_DATA = ['-bsf:v', 'filter_units=remove_types=6'];
 const PLAYBACK_SHORT_SIDE_PX = 720;
 const THUMBNAIL_SHORT_SIDE_PX = 240;
 
-function playsEverywhere(video: VideoInfo): boolean {
+function canBeCopied(video: VideoInfo): boolean {
   const isPlainH264 = video.codec === 'h264' && ['yuv420p', 'yuvj420p'].includes(video.pixelFormat);
   // A browser's H.264 in WebM has no decoding times, which MP4 needs.
-  return isPlainH264 && video.container === 'mp4' && video.rotation === 0 && video.hasSquarePixels && !video.isHdr;
+  return isPlainH264 && video.container === 'mp4' && video.hasSquarePixels && !video.isHdr;
 }
 
 function scaledTo({ width, height }: VideoInfo, shortSidePx: number): string {
@@ -19,17 +19,28 @@ function scaledTo({ width, height }: VideoInfo, shortSidePx: number): string {
   return `scale=${even(width)}:${even(height)},setsar=1`;
 }
 
-/** Writes the clip as upright H.264. Every frame keeps its time, so that the engine's overlay stays in step. */
-export async function writePlaybackCopy(source: string, video: VideoInfo, target: string, limits: RunLimits) {
-  const encoding = playsEverywhere(video)
-    ? ['-c:v', 'copy']
-    : [
-        ...['-vf', `${scaledTo(video, PLAYBACK_SHORT_SIDE_PX)},${toSdrFilter(video)}`],
-        ...['-fps_mode', 'vfr', '-enc_time_base', '1:90000'],
-        ...['-c:v', 'libx264', '-preset', 'veryfast', '-crf', '23', '-g', '30', '-threads', '2'],
-      ];
+async function writeMp4(source: string, encoding: string[], target: string, limits: RunLimits) {
   const output = [...PICTURE_ONLY, ...encoding, ...WITHOUT_CAMERA_DATA, '-movflags', '+faststart', '-f', 'mp4', target];
   await runFfmpeg(['-threads', '2', ...safeInputArgs(source), ...output], limits);
+}
+
+/** Encodes the clip as upright H.264. Every frame keeps its time, so that the engine's overlay stays in step. */
+export function writeUprightCopy(source: string, video: VideoInfo, target: string, limits: RunLimits) {
+  const encoding = [
+    ...['-vf', `${scaledTo(video, PLAYBACK_SHORT_SIDE_PX)},${toSdrFilter(video)}`],
+    ...['-fps_mode', 'vfr', '-enc_time_base', '1:90000'],
+    ...['-c:v', 'libx264', '-preset', 'veryfast', '-crf', '23', '-g', '30', '-threads', '2'],
+  ];
+  return writeMp4(source, encoding, target, limits);
+}
+
+/** Writes the clip as H.264, by copying its stream where it can. A copied stream keeps its rotation tag. */
+export async function writePlaybackCopy(source: string, video: VideoInfo, target: string, limits: RunLimits) {
+  const isCopied = canBeCopied(video);
+  await (isCopied
+    ? writeMp4(source, ['-c:v', 'copy'], target, limits)
+    : writeUprightCopy(source, video, target, limits));
+  return { hasRotationTag: isCopied && video.rotation !== 0 };
 }
 
 /** A JPEG of the playback copy at `atSec`. */

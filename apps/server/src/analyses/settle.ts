@@ -9,6 +9,7 @@ import { adoptFiles, discardFiles, removeLooseFiles } from '../platform/stored-f
 import { countOutcome } from './daily-counts.ts';
 import { movedTo } from './records.ts';
 import { analyses, shotResults } from './tables.ts';
+import { queueTurning } from './turn-video.ts';
 import { discardUploadedClips } from './uploaded-clip.ts';
 
 /** A worker names its `attempt`, and loses to any later one. */
@@ -21,6 +22,7 @@ interface Target {
 export interface StoredMedia {
   videoKey: string;
   videoBytes: number;
+  videoNeedsTurning?: boolean;
   thumbKey: string;
 }
 
@@ -42,6 +44,7 @@ export async function finishAnalysis(services: Services, target: Target, shot: S
       .set({ ...movedTo('done', now), ...media, overallScore: shot.overallScore, seenScores, completedAt: now })
       .where(eq(analyses.id, target.id));
     await countOutcome(tx, user, 'done', now);
+    if (media.videoNeedsTurning) await queueTurning(tx, eq(analyses.id, target.id));
   });
   if (!finished) await discardFiles(services.db, keys);
   await removeLooseFiles(services);

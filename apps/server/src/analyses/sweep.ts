@@ -7,6 +7,7 @@ import { heartbeatHasStopped } from './claim.ts';
 import { eraseAnalyses } from './delete-analyses.ts';
 import { failAnalysis } from './settle.ts';
 import { analyses } from './tables.ts';
+import { requeueUnturnedVideos } from './turn-video.ts';
 
 const TIME_LIMIT = 10 * MINUTE;
 const TIMED_OUT = {
@@ -20,6 +21,7 @@ const isRunning = inArray(analyses.status, ['queued', 'processing']);
 export async function sweepAnalyses(services: Services): Promise<void> {
   await refundOverdue(services);
   await requeueUnattended(services);
+  await requeueUnturnedVideos(services);
   await removeAbandonedUploads(services);
 }
 

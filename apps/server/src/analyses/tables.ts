@@ -1,6 +1,7 @@
 import type { Analysis, AnalysisStatus, CreditSource, Criterion, ScoredShot } from '@shot-analysis/core';
 import { sql } from 'drizzle-orm';
 import {
+  boolean,
   date,
   doublePrecision,
   index,
@@ -30,13 +31,15 @@ export const analyses = pgTable(
     uploadedBytes: integer().notNull().default(0),
     videoKey: text(),
     videoBytes: integer(),
+    /** The stored video still leans on its rotation tag, until an upright copy replaces it. */
+    videoNeedsTurning: boolean().notNull().default(false),
     thumbKey: text(),
     overallScore: integer(),
     /** The scores of the criteria that were seen, beside the full result so that a chart need not read it. */
     seenScores: jsonb().$type<Partial<Record<Criterion, number>>>(),
     errorCode: text(),
     errorMessage: text(),
-    /** Counts the workers that have taken it up. Only the latest may finish it. */
+    /** Counts the workers that have taken it up. Only the latest may finish scoring it. */
     attempt: integer().notNull().default(0),
     /** On the database's clock, which all machines share. */
     heartbeatAt: instant(),
@@ -52,6 +55,9 @@ export const analyses = pgTable(
     index('analyses_unfinished_index')
       .on(table.status, table.createdAt)
       .where(sql`status in ('uploading', 'queued', 'processing')`),
+    index('analyses_unturned_index')
+      .on(table.heartbeatAt)
+      .where(sql`video_needs_turning`),
   ],
 );
 export type AnalysisRow = typeof analyses.$inferSelect;

@@ -1,5 +1,6 @@
 import { run, type Runner } from 'graphile-worker';
 import { analyzeShotJob } from '../analyses/analyze-shot-job.ts';
+import { turnVideoJob } from '../analyses/turn-video.ts';
 import { SECOND } from '../platform/clock.ts';
 import { queueLogger, type JobPayloads } from '../platform/queue.ts';
 import { repeat } from '../platform/repeat.ts';
@@ -42,6 +43,8 @@ function startRunner(services: Services): Promise<Runner> {
     taskList: {
       analyze_shot: (payload, { abortSignal }) =>
         analyzeShotJob(services, payload as JobPayloads['analyze_shot'], abortSignal),
+      turn_video: (payload, { abortSignal }) =>
+        turnVideoJob(services, payload as JobPayloads['turn_video'], abortSignal),
     },
   });
 }

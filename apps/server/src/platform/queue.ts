@@ -7,6 +7,7 @@ import type { Log } from './log.ts';
 export interface JobPayloads {
   /** `probed` saves the first attempt from reading the clip's description again. A later attempt does without. */
   analyze_shot: { analysisId: string; probed?: VideoInfo };
+  turn_video: { analysisId: string };
 }
 
 /**

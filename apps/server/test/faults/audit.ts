@@ -47,7 +47,9 @@ export async function auditPlayer({ promised, answered, teamId }: Player) {
 
     const { videoUrl, thumbUrl, criteria } = await read(`/analyses/${id}`);
     assert.equal(criteria.length, 18);
-    assert.equal((await describeClip(await read(videoUrl))).packets.length, SHOT_FRAMES, 'the video is whole');
+    const { packets, streams } = await describeClip(await read(videoUrl));
+    assert.equal(packets.length, SHOT_FRAMES, 'the video is whole');
+    assert.equal(streams[0].side_data_list, undefined, 'the video is upright');
     assert.deepEqual([...(await read(thumbUrl)).subarray(-2)], JPEG_END, 'the thumbnail is whole');
   }
 

@@ -9,7 +9,7 @@ import { z } from 'zod';
 import { stopSignal } from '../../src/cli/stop-signal.ts';
 import { MINUTE } from '../../src/platform/clock.ts';
 import { SAMPLE_CLIP } from '../analyses.ts';
-import { emptyGym, makeClip } from '../clips.ts';
+import { emptyGym, makeClip, storedOnItsSide } from '../clips.ts';
 import { unbalancedAccounts } from '../credits.ts';
 import { eventually } from '../processes.ts';
 import { auditFiles, auditPlayer, SHOT_FRAMES } from './audit.ts';
@@ -45,7 +45,7 @@ async function run(deployment: Deployment, stopLoad: AbortController) {
     '-vf',
     'scale=-2:480',
   ]);
-  const clips = [shot, shot, shot, await emptyGym()];
+  const clips = [shot, shot, await storedOnItsSide(shot), await emptyGym()];
   await deployment.ready();
   const players = [];
   while (players.length < PLAYERS)
@@ -62,7 +62,7 @@ async function run(deployment: Deployment, stopLoad: AbortController) {
 
   console.log(`${Math.round(process.uptime())} s: waiting for the last analyses`);
   await deployment.ready();
-  const running = `select from analyses where status in ('queued', 'processing')`;
+  const running = `select from analyses where status in ('queued', 'processing') or video_needs_turning`;
   // Short of the ten minutes after which a stuck analysis would be refunded, and so pass.
   await eventually('the last analyses', async () => (await deployment.query(running)).length === 0, 5 * MINUTE);
 

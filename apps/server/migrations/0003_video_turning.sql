@@ -1,0 +1,2 @@
+ALTER TABLE "analyses" ADD COLUMN "video_needs_turning" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+CREATE INDEX "analyses_unturned_index" ON "analyses" USING btree ("heartbeat_at") WHERE video_needs_turning;
