@@ -34,7 +34,6 @@ export function Leaderboard({ teamId }: { teamId: string }) {
       data={roster.data && rankMembers(roster.data, by)}
       keyExtractor={({ userId }) => userId}
       renderItem={({ item }) => <RankRow row={item} by={by} />}
-
       ListHeaderComponent={
         <ToggleGroup label="Rank by" hideLabel options={RANKINGS} value={by} onChange={setBy} hint={MEANING[by]} />
       }
@@ -79,6 +78,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.divider,
   },
   rank: { minWidth: 40 },
-  name: { flex: 1 },
+  // Without a least width, a browser lets one long word push the figure off the screen.
+  name: { flex: 1, minWidth: 0 },
   figure: { minWidth: 70 },
 }));
