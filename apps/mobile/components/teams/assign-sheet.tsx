@@ -27,9 +27,16 @@ export function AssignSheet({ team, members, onClose }: AssignSheetProps) {
   const needed = chosen ? chosen.userIds.length * chosen.count : 0;
   const balance = team.analysisBalance ?? 0;
 
+  const { clearErrors, getValues, setValue } = form;
   // A refusal is about the players and count that were sent.
-  const { clearErrors } = form;
   useEffect(() => clearErrors('root'), [typed, clearErrors]);
+
+  // Someone who leaves meanwhile has no toggle left to take them out with.
+  useEffect(() => {
+    const picked = getValues('userIds');
+    const remaining = picked.filter((id) => members.some(({ userId }) => userId === id));
+    if (remaining.length < picked.length) setValue('userIds', remaining, { shouldDirty: true });
+  }, [members, getValues, setValue]);
 
   const submit = form.submit(async (assignment) => {
     await assignAnalyses(team.id, { ...assignment, clientId });
