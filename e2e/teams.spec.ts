@@ -73,22 +73,25 @@ test('acceptance 10: the coach sees a Going arrive, and RSVP closes at the start
   await expect(going).toBeDisabled();
 
   // The coach's phone still says 17:50, and follows the server's clock from its next fetch.
-  await coach.post(`${path}/events`, { ...practice(server, 24 * 60), title: 'Away game', kind: 'game' });
+  const game = await coach.post(`${path}/events`, { ...practice(server, 24 * 60), title: 'Away game', kind: 'game' });
   await expect(coachCard!.getByRole('radio', { name: 'Maybe' })).toBeDisabled();
 
   await button(page, 'Edit Away game').click();
   await page.getByLabel('Location').fill('North court');
+  await coach.patch(`${path}/events/${game.body.id}`, { kind: 'other' });
   await inDialog(page, 'Save').click();
-  await expect(figure(playerPhone.page, 'Away game')).toContainText('North court');
+  await expect(figure(playerPhone.page, 'Away game')).toContainText(/Other.*North court/);
   await expect(page.getByRole('dialog')).toHaveCount(0);
 
   await button(page, 'Edit Away game').click();
+  await page.getByLabel('Location').fill('Court flooded');
   await inDialog(page, 'Cancel event').click();
   await inDialog(page, 'Cancel it').click();
   await expect(figure(playerPhone.page, 'Away game').getByText('Away game')).toHaveCSS(
     'text-decoration-line',
     'line-through',
   );
+  await expect(figure(playerPhone.page, 'Away game')).toContainText('Court flooded');
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await expectAccessible(page);
   await screenshot(page, 'schedule');

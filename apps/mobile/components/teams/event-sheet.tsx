@@ -1,11 +1,18 @@
-import { EVENT_KIND_LABELS, EVENT_KINDS, newEventSchema, type TeamEvent } from '@shot-analysis/core';
+import {
+  EVENT_KIND_LABELS,
+  EVENT_KINDS,
+  newEventSchema,
+  type EventChange,
+  type NewEvent,
+  type TeamEvent,
+} from '@shot-analysis/core';
 import dayjs from 'dayjs';
 import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { Button, DateTimeField, FormField, Sheet, ToggleGroup } from '@/components/ui';
 import { useAction } from '@/hooks/use-action';
 import { useZodForm } from '@/hooks/use-form';
-import { changeEvent, createEvent } from '@/hooks/use-schedule';
+import { changeEvent, createEvent, type SchedulePeriod } from '@/hooks/use-schedule';
 import { confirm } from '@/store/confirmation';
 import { notify } from '@/store/notice';
 import { newId } from '@/utils/new-id';
@@ -29,36 +36,52 @@ function fieldsOf(event?: TeamEvent) {
   };
 }
 
+/** Only what was edited is sent, so that another coach's change to the rest stands. */
+function editsTo(event: TeamEvent, fields: NewEvent): EventChange {
+  const before: Record<string, unknown> = fieldsOf(event);
+  return Object.fromEntries(Object.entries(fields).filter(([name, value]) => value !== before[name]));
+}
+
 interface EventSheetProps {
   teamId: string;
   /** Without one, the sheet makes a new event. */
   event?: TeamEvent;
+  /** Names the list that the event is now in. */
+  onSaved: (period: SchedulePeriod) => void;
   onClose: () => void;
 }
 
-export function EventSheet({ teamId, event, onClose }: EventSheetProps) {
+export function EventSheet({ teamId, event, onSaved, onClose }: EventSheetProps) {
   // One id for the sheet, so that trying again after a lost reply makes no second event.
   const [clientId] = useState(newId);
   const form = useZodForm(newEventSchema, fieldsOf(event));
 
-  const submit = form.submit(async (fields) => {
-    await (event ? changeEvent(event, fields) : createEvent(teamId, { ...fields, clientId }));
-    if (dayjs().isAfter(fields.endsAt)) notify('Saved. It has ended, so it is under Past.');
+  function finish({ endsAt }: NewEvent) {
+    const hasEnded = dayjs().isAfter(endsAt);
+    if (hasEnded) notify('Saved. It has ended, so it is under Past.');
+    onSaved(hasEnded ? 'past' : 'upcoming');
     onClose();
+  }
+
+  const submit = form.submit(async (fields) => {
+    await (event ? changeEvent(event, editsTo(event, fields)) : createEvent(teamId, { ...fields, clientId }));
+    finish(fields);
   });
 
-  const cancellation = useAction(async (existing: TeamEvent) => {
+  /** Saves the edits too: a game that was called off is often restored with a new date. */
+  const cancellation = useAction(async ({ existing, fields }: { existing: TeamEvent; fields: NewEvent }) => {
     const message = 'It stays on the schedule, struck through.';
     const question = { title: `Cancel ${existing.title}?`, message, confirmLabel: 'Cancel it', cancelLabel: 'Keep it' };
     if (!existing.canceled && !(await confirm(question))) return;
-    await changeEvent(existing, { canceled: !existing.canceled });
-    onClose();
+    await changeEvent(existing, { ...editsTo(existing, fields), canceled: !existing.canceled });
+    finish(fields);
   });
 
-  /** Moving the start keeps the event's length. */
+  /** Moving the start keeps the event's length. An end that is not after the start stays, so the move can mend it. */
   function moveEndWith(newStart: Date) {
     const { startsAt, endsAt } = form.getValues();
-    form.setValue('endsAt', dayjs(endsAt).add(dayjs(newStart).diff(startsAt), 'millisecond').toISOString());
+    const lengthMs = dayjs(endsAt).diff(startsAt);
+    if (lengthMs > 0) form.setValue('endsAt', dayjs(newStart).add(lengthMs, 'millisecond').toISOString());
   }
 
   return (
@@ -81,6 +104,7 @@ export function EventSheet({ teamId, event, onClose }: EventSheetProps) {
           key={name}
           control={form.control}
           name={name}
+          rules={{ deps: 'endsAt' }}
           render={({ field, fieldState }) => (
             <DateTimeField
               label={label}
@@ -101,7 +125,7 @@ export function EventSheet({ teamId, event, onClose }: EventSheetProps) {
           variant={event.canceled ? 'link' : 'dangerLink'}
           compact
           busy={cancellation.isPending}
-          onPress={() => cancellation.mutate(event)}
+          onPress={form.submit((fields) => cancellation.mutate({ existing: event, fields }))}
         />
       )}
     </Sheet>

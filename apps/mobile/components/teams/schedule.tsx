@@ -64,7 +64,12 @@ export function Schedule({ team }: { team: Team }) {
         ListFooterComponent={<MoreButton label="Show more events" query={schedule} />}
       />
       {editing && (
-        <EventSheet teamId={team.id} event={editing === 'new' ? undefined : editing} onClose={() => setEditing(null)} />
+        <EventSheet
+          teamId={team.id}
+          event={editing === 'new' ? undefined : editing}
+          onSaved={setPeriod}
+          onClose={() => setEditing(null)}
+        />
       )}
     </>
   );
