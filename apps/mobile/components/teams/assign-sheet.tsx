@@ -44,18 +44,21 @@ export function AssignSheet({ team, members, onClose }: AssignSheetProps) {
     onClose();
   });
 
+  // Under a long roster this error would be out of sight, so it goes beside the button.
+  const failure = form.formState.errors.userIds?.message ?? form.failure;
+
   return (
     <Sheet
       title="Assign analyses"
       onClose={onClose}
       dirty={form.dirty}
-      footer={<SubmitButton label="Assign" form={form} onPress={submit} />}
+      footer={<SubmitButton label="Assign" form={{ busy: form.busy, failure }} onPress={submit} />}
     >
       <Controller
         control={form.control}
         name="userIds"
-        render={({ field: { value: userIds, onChange }, fieldState }) => (
-          <Field label="Players" error={fieldState.error?.message}>
+        render={({ field: { value: userIds, onChange } }) => (
+          <Field label="Players">
             <View role="group" aria-label="Players" style={styles.players}>
               {members.map(({ userId, displayName }) => {
                 const selected = userIds.includes(userId);
