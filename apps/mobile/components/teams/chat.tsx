@@ -1,4 +1,5 @@
 import type { Team } from '@shot-analysis/core';
+import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { EmptyState, List, QueryState, useScrollProps } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
@@ -13,6 +14,14 @@ export function Chat({ team }: { team: Team }) {
   const outbox = useChat((chat) => chat.outbox);
   const scroll = useScrollProps();
 
+  // A list that is drawn afresh starts at the newest message, however far back it was.
+  const [listKey, setListKey] = useState(0);
+  const isScrolledBack = useRef(false);
+  function showNewest() {
+    if (isScrolledBack.current) setListKey(listKey + 1);
+    isScrolledBack.current = false;
+  }
+
   const stored = thread.data ?? [];
   const isStored = (clientId: string) => stored.some((message) => message.clientId === clientId);
   const unsent = outbox.filter(({ teamId, clientId }) => teamId === team.id && !isStored(clientId));
@@ -22,6 +31,8 @@ export function Chat({ team }: { team: Team }) {
     <>
       {newestFirst.length > 0 ? (
         <List
+          key={listKey}
+          onScroll={({ nativeEvent }) => (isScrolledBack.current = nativeEvent.contentOffset.y > 0)}
           contentContainerStyle={styles.aboveComposer}
           inverted
           data={newestFirst}
@@ -48,7 +59,7 @@ export function Chat({ team }: { team: Team }) {
           )}
         </ScrollView>
       )}
-      <Composer teamId={team.id} />
+      <Composer teamId={team.id} onSend={showNewest} />
     </>
   );
 }

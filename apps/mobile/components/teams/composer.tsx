@@ -10,7 +10,7 @@ import { useOnline } from '@/hooks/use-online';
 import { themedStyles } from '@/hooks/use-theme';
 import { queueMessage, useChat } from '@/store/chat';
 
-export function Composer({ teamId }: { teamId: string }) {
+export function Composer({ teamId, onSend }: { teamId: string; onSend: () => void }) {
   const styles = useStyles();
   const online = useOnline();
   const connected = useChat((chat) => chat.connected) && online;
@@ -28,6 +28,7 @@ export function Composer({ teamId }: { teamId: string }) {
     if (!canSend) return;
     queueMessage(teamId, text);
     setDraft('');
+    onSend();
   }
 
   return (
