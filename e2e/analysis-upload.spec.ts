@@ -101,9 +101,11 @@ test('cancelling spends nothing and keeps the clip, which cannot be sent offline
   const user = await playerWithToken(server);
   const line = await watchParts(page, 1);
   await phone.signIn(user, '/new-analysis');
-  await sendClip(page, await longUpload());
+  await chooseClip(page, await longUpload());
+  // Each of these two buttons takes the other's place, and must not take a second tap.
+  await button(page, 'Analyse shot').dblclick();
   await expect.poll(() => line.delivered).toEqual([0]);
-  await button(page, 'Cancel upload').click();
+  await button(page, 'Cancel upload').dblclick();
   await expect.poll(() => storedAnalyses(server)).toEqual([]);
   expect((await user.get('/me/credits')).body.tokenBalance).toBe(1);
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { BodyFields, GameFields, NameField, useProfileForm } from '@/components/account/profile-fields';
-import { Button, ErrorText, ProgressBar, Screen, Text } from '@/components/ui';
+import { Button, DoubleTapShield, ErrorText, ProgressBar, Screen, Text } from '@/components/ui';
 import { MOTION, SPACE } from '@/constants/layout';
 import { saveProfile } from '@/hooks/use-account';
 import { SETTINGS_ACTION } from '@/utils/navigation';
@@ -44,6 +44,7 @@ export default function OnboardingScreen() {
           <ErrorText message={form.failure} />
           <ProgressBar value={(index + 1) / STEPS.length} height={2} />
           <Button label={isLast ? 'Finish' : 'Next'} busy={form.busy} onPress={goOn} />
+          <DoubleTapShield key={index} />
         </>
       }
     >

@@ -1,7 +1,7 @@
 import { chooseSource, usableSources, type UsableSource } from '@shot-analysis/core';
 import { useState } from 'react';
 import { CreditSourcePicker } from '@/components/shop/credit-source-picker';
-import { Banner, Button, OfflineBanner, QueryState, Screen, Text } from '@/components/ui';
+import { Banner, Button, DoubleTapShield, OfflineBanner, QueryState, Screen, Text } from '@/components/ui';
 import { useCredits } from '@/hooks/use-credits';
 import { useOnline } from '@/hooks/use-online';
 import { goToShopForCredit } from '@/hooks/use-start-analysis';
@@ -54,8 +54,15 @@ export function ConfirmClip({ draft }: { draft: Draft }) {
     </>
   );
 
+  const footer = (
+    <>
+      {sending ?? ready}
+      <DoubleTapShield key={progress ? 'sending' : 'ready'} />
+    </>
+  );
+
   return (
-    <Screen title="New analysis" footer={sending ?? ready}>
+    <Screen title="New analysis" footer={footer}>
       <OfflineBanner
         message={
           progress ? 'The upload goes on by itself when you are back.' : 'Your clip is kept until you can send it.'

@@ -1,3 +1,5 @@
+import { usePathname } from 'expo-router';
+import { useEffect } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -5,6 +7,7 @@ import { COLUMN_WIDTH, MOTION, RADIUS, SPACE } from '@/constants/layout';
 import { themedStyles } from '@/hooks/use-theme';
 import { useConfirmation } from '@/store/confirmation';
 import { Button } from './button';
+import { DoubleTapShield } from './double-tap-shield';
 import { Glass } from './glass';
 import { Text } from './text';
 
@@ -13,6 +16,11 @@ export function ConfirmationHost() {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const asked = useConfirmation((state) => state.asked);
+
+  // A browser's Back, or a forced sign-out, takes away the screen that the question is about.
+  const pathname = usePathname();
+  useEffect(() => () => useConfirmation.getState().asked?.answer(false), [pathname]);
+
   if (!asked) return null;
 
   const { title, message, confirmLabel, cancelLabel = 'Cancel', destructive = true, answer } = asked;
@@ -35,6 +43,7 @@ export function ConfirmationHost() {
           </Glass>
         </Animated.View>
         <Pressable aria-hidden tabIndex={-1} onPress={cancel} style={StyleSheet.absoluteFill} />
+        <DoubleTapShield />
       </View>
     </Modal>
   );

@@ -2,6 +2,7 @@ export { Badge } from './badge';
 export { Button, IconButton } from './button';
 export { Card } from './card';
 export { DateField, DateTimeField } from './date-field';
+export { DoubleTapShield } from './double-tap-shield';
 export { DropDown } from './drop-down';
 export { ErrorText, Field } from './field';
 export { FigureStrip } from './figure-strip';

@@ -13,6 +13,7 @@ import { createStore, useStore } from 'zustand';
 import { MOTION, RADIUS, SPACE, TOUCH_TARGET } from '@/constants/layout';
 import { themedStyles } from '@/hooks/use-theme';
 import { IconButton } from './button';
+import { DoubleTapShield } from './double-tap-shield';
 import { Glass } from './glass';
 import { Text } from './text';
 import { useDialogFocus } from './use-dialog-focus';
@@ -54,6 +55,7 @@ export function createSheetParts(first: Frame) {
         style={StyleSheet.absoluteFill}
       >
         {children}
+        <DoubleTapShield />
         {/* A second tap on Save must not land while the sheet sinks. */}
         {released && <View style={StyleSheet.absoluteFill} />}
       </View>
