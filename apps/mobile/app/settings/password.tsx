@@ -1,17 +1,18 @@
 import { passwordChangeSchema } from '@shot-analysis/core';
 import { AccountFormScreen } from '@/components/account/account-form-screen';
 import { FormField } from '@/components/ui';
+import { useCloseScreen } from '@/hooks/use-close-screen';
 import { useZodForm } from '@/hooks/use-form';
 import { changePassword } from '@/services/session';
 import { notify } from '@/store/notice';
-import { goBack } from '@/utils/navigation';
 
 export default function PasswordScreen() {
   const form = useZodForm(passwordChangeSchema, { currentPassword: '', newPassword: '' });
+  const close = useCloseScreen();
   const save = form.submit(async (change) => {
     await changePassword(change);
     notify('Password changed');
-    goBack();
+    close();
   });
 
   return (

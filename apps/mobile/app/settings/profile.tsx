@@ -2,15 +2,16 @@ import { AccountFormScreen } from '@/components/account/account-form-screen';
 import { BodyFields, GameFields, NameField, useProfileForm } from '@/components/account/profile-fields';
 import { Text } from '@/components/ui';
 import { saveProfile } from '@/hooks/use-account';
+import { useCloseScreen } from '@/hooks/use-close-screen';
 import { notify } from '@/store/notice';
-import { goBack } from '@/utils/navigation';
 
 export default function ProfileScreen() {
   const form = useProfileForm();
+  const close = useCloseScreen();
   const save = form.submit(async (profile) => {
     await saveProfile(profile);
     notify('Profile saved');
-    goBack();
+    close();
   });
 
   return (

@@ -1,13 +1,14 @@
 import { isFinished, type Analysis } from '@shot-analysis/core';
 import { Button } from '@/components/ui';
 import { useDeleteAnalysis } from '@/hooks/use-analysis';
+import { useCloseScreen } from '@/hooks/use-close-screen';
 import { messageOf } from '@/services/api';
 import { confirm } from '@/store/confirmation';
 import { notify } from '@/store/notice';
-import { goBack } from '@/utils/navigation';
 
 export function DeleteButton({ analysis }: { analysis: Analysis }) {
   const deletion = useDeleteAnalysis(analysis);
+  const close = useCloseScreen();
 
   async function ask() {
     const message = isFinished(analysis)
@@ -17,7 +18,7 @@ export function DeleteButton({ analysis }: { analysis: Analysis }) {
     try {
       await deletion.mutateAsync();
       notify('Analysis deleted');
-      goBack();
+      close();
     } catch (error) {
       notify({ message: `Not deleted. ${messageOf(error)}`, tone: 'error' });
     }
