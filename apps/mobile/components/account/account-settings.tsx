@@ -11,7 +11,7 @@ async function askAndSignOut(user: User) {
   const question =
     unsynced.length > 0
       ? {
-          message: `Not yet synced: ${unsynced.join(', ')}. Signing out now erases this from the device. To keep it, connect and let it sync first.`,
+          message: `Not yet synced: ${unsynced.join(', ')}. Signing out now erases this from the device. To keep it, stay signed in until it has been sent.`,
           confirmLabel: 'Sign out and erase',
         }
       : { message: 'Your shots and your log stay in your account.', confirmLabel: 'Sign out' };

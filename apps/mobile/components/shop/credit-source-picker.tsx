@@ -16,7 +16,7 @@ const keyOf = ({ creditSource, teamId }: UsableSource) => teamId ?? creditSource
 
 function describeSpend(source: UsableSource, credits: Credits): string {
   if (source.creditSource === 'plan') return `Uses 1 plan analysis. ${describeAllowance(credits)}`;
-  if (source.creditSource === 'team') return `Uses 1 of the ${source.left} that your coach gave you.`;
+  if (source.creditSource === 'team') return `Uses 1 team analysis. You have ${source.left} from your coach.`;
   return `Uses 1 token. You have ${countTokens(source.left)}.`;
 }
 
