@@ -8,7 +8,8 @@ import { mean } from '../body/signal.ts';
 
 /** Real seconds around the top of the raise in which every frame gets a pose. Further out, little moves quickly. */
 const QUICK_PART = { before: 0.6, after: 0.5 };
-const SLOW_PART_GAP_SEC = 0.055;
+/** A glance only has to know roughly where the hands are. */
+const FIRST_PASS = { close: { model: 'full', gapSec: 0.055 }, glance: { model: 'lite', gapSec: 0.09 } } as const;
 const CROP_SPREAD_SEC = 0.08;
 
 export interface PosedFrames {
@@ -24,7 +25,8 @@ export interface PosedFrames {
  */
 export async function findPoses(window: ShotWindow, signal?: AbortSignal): Promise<PosedFrames> {
   const { scanned, topSec, slowness } = window;
-  const settings = { model: 'full', signal } as const;
+  const { model, gapSec } = FIRST_PASS[window.look];
+  const settings = { model, signal };
   const mirrored = facesLeft(scanned);
   const frames: Frame[] = [];
   const skipped: Frame[] = [];
@@ -33,7 +35,7 @@ export async function findPoses(window: ShotWindow, signal?: AbortSignal): Promi
   // The first pass runs while the rest of the window is still being decoded.
   for await (const frame of window.arriving) {
     frames.push(frame);
-    if (frame.sec - lastSec < SLOW_PART_GAP_SEC * slowness) {
+    if (frame.sec - lastSec < gapSec * slowness) {
       skipped.push(frame);
       continue;
     }
