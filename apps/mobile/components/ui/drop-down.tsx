@@ -1,4 +1,5 @@
-import { useRef, useState } from 'react';
+import { usePathname } from 'expo-router';
+import { useEffect, useRef, useState } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/layout';
@@ -29,6 +30,10 @@ export function DropDown<Value extends string | number>({ label, options, value,
   const [menu, setMenu] = useState<{ top: number; left: number; maxHeight: number } | null>(null);
   const chosen = options.find((option) => option.value === value)?.label ?? label;
   const close = () => setMenu(null);
+
+  // A tab stays mounted after a browser's Back has left it.
+  const pathname = usePathname();
+  useEffect(() => () => setMenu(null), [pathname]);
 
   function open() {
     anchor.current?.measureInWindow((x, y, _width, height) => {

@@ -1,9 +1,11 @@
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { usePathname } from 'expo-router';
 import { useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { MOTION, SPACE } from '@/constants/layout';
+import { useBrowserLeaveGuard } from '@/hooks/use-browser-leave-guard';
 import { confirmDiscard } from '@/store/confirmation';
 import { dismissPlainNotice } from '@/store/notice';
 import { useCoverScreens } from './behind-sheets';
@@ -24,7 +26,21 @@ interface SheetProps {
 }
 
 /** Open for as long as it is rendered: it rises when mounted and sinks when unmounted. As tall as its content. */
-export function Sheet({ title, onClose, dirty, footer, children }: SheetProps) {
+export function Sheet(props: SheetProps) {
+  const { dirty, onClose } = props;
+  const pathname = usePathname();
+  const [openedOn] = useState(pathname);
+  const screenLeft = pathname !== openedOn;
+
+  // A sheet goes with its screen. One that holds typing only hides, and is there again when the user returns.
+  useEffect(() => {
+    if (screenLeft && !dirty) onClose();
+  }, [screenLeft, dirty, onClose]);
+
+  return screenLeft ? null : <ShownSheet {...props} />;
+}
+
+function ShownSheet({ title, onClose, dirty = false, footer, children }: SheetProps) {
   const { top, bottom } = useSafeAreaInsets();
   const modal = useRef<BottomSheetModal>(null);
 
@@ -37,6 +53,7 @@ export function Sheet({ title, onClose, dirty, footer, children }: SheetProps) {
   // The library's own allowance for a footer is a padding, whose change a browser does not report as a new size.
   const footerHeight = useStore(frame, (state) => state.footerHeight);
   useCloseRequest(requestClose);
+  useBrowserLeaveGuard(dirty, onClose);
   useCoverScreens();
 
   useEffect(() => {
