@@ -19,6 +19,11 @@ export function useTeams() {
   });
 }
 
+/** Knows of leaving at once, a moment before the screens are drawn again. */
+export function isOnTeam(teamId: string): boolean {
+  return queryClient.getQueryData<Team[]>(TEAMS_KEY)?.some(({ id }) => id === teamId) ?? false;
+}
+
 export function useRoster(teamId: string) {
   return useQuery({
     queryKey: [...TEAMS_KEY, teamId, 'members'],

@@ -7,6 +7,7 @@ import { Glass, IconButton, Text, TextField, useBottomClearance } from '@/compon
 import { SPACE } from '@/constants/layout';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useOnline } from '@/hooks/use-online';
+import { isOnTeam } from '@/hooks/use-teams';
 import { themedStyles } from '@/hooks/use-theme';
 import { queueMessage, useChat } from '@/store/chat';
 
@@ -18,7 +19,7 @@ export function Composer({ teamId, onSend }: { teamId: string; onSend: () => voi
   const text = draft.trim();
   const problem = text ? outgoingMessageSchema.shape.text.safeParse(text).error?.issues[0]?.message : undefined;
   const canSend = connected && text !== '' && !problem;
-  useLeaveGuard(text !== '');
+  useLeaveGuard(text !== '', () => isOnTeam(teamId));
 
   const clearance = useBottomClearance();
   const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
