@@ -8,6 +8,7 @@ import { serveFromBackup } from '../../test/restored-server.ts';
 import { filesOnDisk } from '../../test/stored-files.ts';
 import { startTestServer } from '../../test/test-server.ts';
 import { users } from '../accounts/tables.ts';
+import { analyses } from '../analyses/tables.ts';
 import { removeLooseFiles } from '../platform/stored-files.ts';
 import { restoreBackup } from './restore-backup.ts';
 import { writeBackup } from './write-backup.ts';
@@ -58,6 +59,20 @@ it('keeps a video that is deleted in mid-backup until the copy is done', async (
     await removeLooseFiles(server.services);
     expect(await filesOnDisk(server.services)).toEqual([]);
   }, 20_000);
+});
+
+it('backs up the rest when storage has lost a video, and fails with its name', async () => {
+  const { server } = await serverWithShot();
+  const { db, storage, databaseUrl: DATABASE_URL, config } = server.services;
+  const [{ videoKey }] = await db.select().from(analyses);
+  await storage.remove(videoKey!);
+  const folder = join(backups.path, 'lacking');
+  const { exitCode, all } = await runCommand(['backup', folder], { DATABASE_URL, DATA_DIR: config.dataDir });
+  expect([exitCode, all]).toEqual([1, expect.stringContaining(videoKey!)]);
+
+  const { services: restored } = await newServer();
+  await restoreBackup(restored, folder);
+  expect([await restored.db.$count(analyses), await filesOnDisk(restored)]).toEqual([1, ['jpg']]);
 });
 
 it('overwrites nothing, and restores nothing from a damaged backup', async () => {

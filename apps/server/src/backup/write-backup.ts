@@ -6,6 +6,7 @@ import pLimit from 'p-limit';
 import { onlyRow } from '../platform/database.ts';
 import { OperatorError } from '../platform/operator-error.ts';
 import type { Services } from '../platform/services.ts';
+import { isMissingFile } from '../platform/storage.ts';
 import { FILE_REMOVAL_LOCK } from '../platform/stored-files.ts';
 import { DATABASE_FILE, FILES_FOLDER, MANIFEST_FILE, sha256Of, type Manifest } from './manifest.ts';
 import { runPostgresClient } from './postgres-client.ts';
@@ -16,8 +17,11 @@ export const OWNED_FILE_KEYS = `
   union all select thumb_key from analyses where thumb_key is not null
   union all select key from upload_parts`;
 
-/** Copies the records and videos of one moment, while the server goes on running. */
-export async function writeBackup(services: Services, folder: string): Promise<Manifest> {
+/**
+ * Copies the records and videos of one moment, while the server goes on running. A file that storage has already lost
+ * is named in `lostKeys`, so that it cannot stand in the way of every later backup.
+ */
+export async function writeBackup(services: Services, folder: string): Promise<Manifest & { lostKeys: string[] }> {
   await createPrivateFolder(folder);
   const connection = await services.db.$client.connect();
   try {
@@ -37,15 +41,16 @@ export async function writeBackup(services: Services, folder: string): Promise<M
     await runPostgresClient(services, 'pg_dump', [...contents, `--snapshot=${snapshot}`, `--file=${databasePath}`]);
     await connection.query('commit');
 
+    const copies = await pLimit(8).map(files, ({ key }) => copyFile(services, key, join(folder, FILES_FOLDER, key)));
     const manifest: Manifest = {
       format: 1,
       createdAt: services.clock.now().toISOString(),
       migrations,
       databaseSha256: await sha256Of(databasePath),
-      files: await pLimit(8).map(files, ({ key }) => copyFile(services, key, join(folder, FILES_FOLDER, key))),
+      files: copies.filter((copy) => copy !== null),
     };
     await writeFile(join(folder, MANIFEST_FILE), JSON.stringify(manifest, null, 2), { flush: true });
-    return manifest;
+    return { ...manifest, lostKeys: files.filter((_, index) => !copies[index]).map(({ key }) => key) };
   } finally {
     connection.release(true);
   }
@@ -62,7 +67,11 @@ async function createPrivateFolder(folder: string): Promise<void> {
 async function copyFile({ storage }: Services, key: string, path: string) {
   try {
     await mkdir(dirname(path), { recursive: true });
-    await pipeline(await storage.read(key), createWriteStream(path, { flush: true }));
+    const stored = await storage.read(key).catch((error: Error) => {
+      if (!isMissingFile(error)) throw error;
+    });
+    if (!stored) return null;
+    await pipeline(stored, createWriteStream(path, { flush: true }));
   } catch (error) {
     throw new OperatorError(`The backup is not complete: ${key} could not be copied (${String(error)}).`);
   }

@@ -14,3 +14,8 @@ export interface Storage {
   /** A key that is not there is fine. */
   remove(key: string): Promise<void>;
 }
+
+/** Whether `read` failed because nothing is stored under the key, on disk or in S3. */
+export function isMissingFile({ code, name }: NodeJS.ErrnoException): boolean {
+  return code === 'ENOENT' || name === 'NoSuchKey';
+}

@@ -2,6 +2,7 @@ import { pbkdf2 } from 'node:crypto';
 import { expect, it, onTestFinished } from 'vitest';
 import { readConfig } from '../../src/platform/config.ts';
 import { openS3Storage } from '../../src/platform/s3-storage.ts';
+import { isMissingFile } from '../../src/platform/storage.ts';
 import { SAMPLE_CLIP } from '../analyses.ts';
 import { startS3Server } from './s3-server.ts';
 
@@ -21,4 +22,12 @@ it('strands no connection when the bucket answers faster than the disk', async (
 
   expect(await s3.countObjects()).toBe(3);
   await expect.poll(busyConnections, { timeout: 20_000 }).toBeLessThanOrEqual(before);
+});
+
+it('tells a missing file from other failures', async () => {
+  const s3 = await startS3Server();
+  const storage = await openS3Storage(readConfig(s3.settings).s3!);
+  const whileUp = await storage.read('nothing').catch(isMissingFile);
+  await s3.stop();
+  expect([whileUp, await storage.read('nothing').catch(isMissingFile)]).toEqual([true, false]);
 });
