@@ -26,7 +26,7 @@ it("turns a phone's rotated HDR HEVC into upright SDR H.264", async () => {
   await runFfmpeg([
     ...['-f', 'lavfi', '-i', 'testsrc2=size=320x180:duration=0.5', '-pix_fmt', 'yuv420p10le'],
     ...['-c:v', 'libx265', '-preset', 'ultrafast', '-x265-params', 'log-level=none'],
-    ...['-color_trc', 'arib-std-b67', '-color_primaries', 'bt2020', '-colorspace', 'bt2020nc', flat],
+    ...['-vf', 'setparams=color_trc=arib-std-b67:color_primaries=bt2020:colorspace=bt2020nc', flat],
   ]);
   await writeFile(tagged, withRotationTag(await readFile(flat)));
   expect(await probeVideo(tagged)).toMatchObject({ rotation: 90, isHdr: true });

@@ -35,6 +35,8 @@ export interface FrameRequest {
 
 const DECODE_TIME_LIMIT_MS = 300_000;
 const DECODE_THREADS = Math.min(4, availableParallelism());
+/** Some builds have no zscale, which is no fault of the clip's. */
+const FFMPEG_LACKS_IT = /No such filter|Unrecognized option/;
 const TURN_FILTERS = [[], ['transpose=clock'], ['hflip', 'vflip'], ['transpose=cclock']] as const;
 /** Writes each frame's time to descriptor 3; the filter prints only for frames that carry some metadata. */
 const PRINT_TIMES = ['metadata=mode=add:key=kept:value=1', "metadata=mode=print:key=kept:direct=1:file='pipe\\:3'"];
@@ -75,7 +77,8 @@ export async function* readFrames(clip: Clip, request: FrameRequest): AsyncGener
     if (result.failed) throw result;
   } catch (error) {
     const failure = explainFailure(error, limits);
-    throw failure instanceof FfmpegRefusal ? new UnreadableVideoError('damaged', { cause: failure }) : failure;
+    const isDamaged = failure instanceof FfmpegRefusal && !FFMPEG_LACKS_IT.test(failure.message);
+    throw isDamaged ? new UnreadableVideoError('damaged', { cause: failure }) : failure;
   } finally {
     ffmpeg.kill('SIGKILL');
     await ffmpeg;
