@@ -8,8 +8,10 @@ import { mean } from '../body/signal.ts';
 
 /** Real seconds around the top of the raise in which every frame gets a pose. Further out, little moves quickly. */
 const QUICK_PART = { before: 0.6, after: 0.5 };
+/** Real seconds that skip every other frame. */
+export const SLOW_GAP_SEC = 0.055;
 /** A glance only has to know roughly where the hands are. */
-const FIRST_PASS = { close: { model: 'full', gapSec: 0.055 }, glance: { model: 'lite', gapSec: 0.09 } } as const;
+const FIRST_PASS = { close: { model: 'full', gapSec: SLOW_GAP_SEC }, glance: { model: 'lite', gapSec: 0.09 } } as const;
 const CROP_SPREAD_SEC = 0.08;
 
 export interface PosedFrames {

@@ -1,13 +1,19 @@
 import { setImmediate } from 'node:timers/promises';
-import { JOBS_AT_ONCE } from '../models/run-model.ts';
+import { mix } from '../body/geometry.ts';
 import type { Frame } from '../video/frame.ts';
-import { facesLeft, posesOn, within, type PosedFrames } from './dense-poses.ts';
+import { facesLeft, posesOn, SLOW_GAP_SEC, within, type PosedFrames } from './dense-poses.ts';
 import type { Pose } from './estimate-pose.ts';
 import type { ShotWindow } from './shot-window.ts';
 
 /** Real seconds around the release in which the arms are worth the heavy model, at five times the cost. */
 const ARMS_PART = { before: 0.4, after: 0.2 };
+/** It sees every frame of the push and the snap. In the rest an arm moves evenly enough to skip every other one. */
+const FASTEST_PART = { before: 0.1, after: 0.1 };
+/** As many as one thread does while the release is being found. */
+const EARLY_FRAMES = 4;
 const ARM_LANDMARKS = { first: 13, last: 22 };
+
+type Joints = Pick<Pose, 'landmarks' | 'world'>;
 
 /**
  * Starts the heavy model, which loses the arms less behind the ball, on the frames that lead to the top of the raise:
@@ -16,6 +22,7 @@ const ARM_LANDMARKS = { first: 13, last: 22 };
  */
 export async function startSharpeningArms(window: ShotWindow, { frames, poses }: PosedFrames, signal?: AbortSignal) {
   const posedFrames = frames.filter((frame) => poses.some(({ sec }) => sec === frame.sec));
+  const spaced = spacedBy(posedFrames, SLOW_GAP_SEC * window.slowness);
   const started = new Map<Frame, Promise<Pose[]>>();
   const sharpen = (frame: Frame) => {
     const posing =
@@ -27,17 +34,23 @@ export async function startSharpeningArms(window: ShotWindow, { frames, poses }:
 
   // A frame that turns out not to be needed cannot fail the analysis.
   void Promise.allSettled(
-    posedFrames
+    spaced
       .filter(({ sec }) => sec <= window.topSec)
-      .slice(-JOBS_AT_ONCE)
+      .slice(-EARLY_FRAMES)
       .map(sharpen),
   );
   await setImmediate();
 
   return async (releaseSec: number, slowness: number): Promise<Pose[]> => {
-    const sharper = (await Promise.all(within(posedFrames, releaseSec, ARMS_PART, slowness).map(sharpen))).flat();
-    return poses.map((pose) => {
-      const sharp = sharper.find(({ sec }) => sec === pose.sec);
+    const fastest = within(posedFrames, releaseSec, FASTEST_PART, slowness);
+    const shown = within(posedFrames, releaseSec, ARMS_PART, slowness).filter(
+      (frame) => spaced.includes(frame) || fastest.includes(frame),
+    );
+    const sharper = (await Promise.all(shown.map(sharpen))).flat();
+    const sharpAt = (pose?: Pose) => sharper.find(({ sec }) => sec === pose?.sec);
+    return poses.map((pose, index) => {
+      const [before, after] = [sharpAt(poses[index - 1]), sharpAt(poses[index + 1])];
+      const sharp = sharpAt(pose) ?? (before && after && partWay(before, after, pose.sec));
       if (!sharp) return pose;
       return {
         ...pose,
@@ -45,6 +58,22 @@ export async function startSharpeningArms(window: ShotWindow, { frames, poses }:
         world: takeArms(pose.world, sharp.world),
       };
     });
+  };
+}
+
+function spacedBy(frames: Frame[], gapSec: number): Frame[] {
+  const kept: Frame[] = [];
+  for (const frame of frames) if (frame.sec - (kept.at(-1)?.sec ?? -Infinity) >= gapSec) kept.push(frame);
+  return kept;
+}
+
+function partWay(from: Pose, to: Pose, sec: number): Joints {
+  const share = (sec - from.sec) / (to.sec - from.sec);
+  const blend = <Key extends string>(a: Record<Key, number>, b: Record<Key, number>) =>
+    Object.fromEntries(Object.keys(a).map((key) => [key, mix(a[key as Key], b[key as Key], share)])) as typeof a;
+  return {
+    landmarks: from.landmarks.map((point, index) => blend(point, to.landmarks[index]!)),
+    world: from.world.map((point, index) => blend(point, to.world[index]!)),
   };
 }
 
