@@ -6,6 +6,7 @@ import { findArmRaises, type ArmRaise } from './people/arm-raises.ts';
 import { likeliestShots, raisesByOthers } from './people/choose-raises.ts';
 import type { Track } from './people/people-tracker.ts';
 import { scanPeople, type Effort } from './people/scan-people.ts';
+import { withoutTurnedPhantoms } from './people/way-up.ts';
 import { RETAKES, type RetakeCause } from './retakes.ts';
 import { probeVideo, type VideoInfo } from './video/probe-video.ts';
 import type { Clip } from './video/read-frames.ts';
@@ -59,7 +60,7 @@ async function search(clip: Clip, effort: Effort, onProgress?: (share: number) =
   const { people, someoneIsCutOff, brightness } = await scanPeople(clip, effort, (share) =>
     onProgress?.(from + share * (to - from)),
   );
-  const everyRaise = people.flatMap((person) => findArmRaises(person, clip.info));
+  const everyRaise = withoutTurnedPhantoms(people).flatMap((person) => findArmRaises(person, clip.info));
   const raises = likeliestShots(everyRaise);
   let cause: RetakeCause | undefined;
   for (const [index, raise] of raises.entries()) {

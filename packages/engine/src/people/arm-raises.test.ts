@@ -5,6 +5,7 @@ import { likeliestShots, raisesByOthers } from './choose-raises.ts';
 import { scalePose, turnPose } from './move-pose.ts';
 import type { Track } from './people-tracker.ts';
 import { showsShootingMotion } from './shooting-motion.ts';
+import { withoutTurnedPhantoms } from './way-up.ts';
 
 const PICTURE = { width: 1280, height: 720 };
 
@@ -63,6 +64,15 @@ it('takes a track that was lost and found, or tracked twice, for one person', ()
   const movedBy = (x: number) => track.map((pose) => scalePose(pose, 1, { x, y: 0 }));
   expect(areTwoPeople(track, movedBy(5))).toBe(false);
   expect(areTwoPeople(track, movedBy(50))).toBe(true);
+});
+
+it('drops a turned figure only beside a clearer upright one', () => {
+  const figure = (quarterTurns: 0 | 1 | 2, clarity: number) =>
+    trueTrack().map((pose) => ({ ...turnPose(pose, PICTURE, quarterTurns), clarity }));
+  const [player, phantom, sidewaysPlayer, faint] = [figure(0, 0.8), figure(2, 0.5), figure(1, 0.8), figure(0, 0.5)];
+  expect(withoutTurnedPhantoms([phantom, player, faint])).toEqual([player, faint]);
+  expect(withoutTurnedPhantoms([sidewaysPlayer, faint])).toEqual([sidewaysPlayer, faint]);
+  expect(withoutTurnedPhantoms([sidewaysPlayer])).toEqual([sidewaysPlayer]);
 });
 
 it('checks a second player however many clearer raises the shooter has', () => {

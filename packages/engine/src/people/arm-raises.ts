@@ -4,6 +4,7 @@ import { ANKLES, between, NOSE, SHOULDERS, statureOf, WRISTS } from './body.ts';
 import type { Pose } from './estimate-pose.ts';
 import { turnPose } from './move-pose.ts';
 import type { Track } from './people-tracker.ts';
+import { turnsToUpright } from './way-up.ts';
 import { clamp, distance } from '../body/geometry.ts';
 import { mean } from '../body/signal.ts';
 
@@ -74,12 +75,6 @@ export function areTwoPeople(a: Track, b: Track): boolean {
     return other && distance(pose.landmarks[NOSE]!, other.landmarks[NOSE]!) > SAME_HEAD * statureOf([pose, other]);
   };
   return b.filter(hasOwnHead).length >= MIN_POSES_TOGETHER;
-}
-
-function turnsToUpright(track: Track): QuarterTurns {
-  const across = mean(track.map(({ crop }) => Math.sin(crop.turn)));
-  const up = mean(track.map(({ crop }) => Math.cos(crop.turn)));
-  return (-Math.round(Math.atan2(across, up) / (Math.PI / 2)) & 3) as QuarterTurns;
 }
 
 function higherWristY({ landmarks }: Pose): number {
