@@ -10,7 +10,7 @@ import { cachedOnnxPath } from './model-cache.ts';
  */
 export const INFERENCE_THREADS = Math.min(2, availableParallelism());
 /** Enough ready pictures to keep the threads busy while this one follows the ball. */
-export const JOBS_AT_ONCE = 6;
+const JOBS_AT_ONCE = 6;
 /** Room for any stage's inputs or outputs. */
 const DESK_BYTES = 2 ** 20;
 
